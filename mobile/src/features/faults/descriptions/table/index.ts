@@ -17,7 +17,8 @@ export const FAULT_TABLE: readonly FaultDescription[] = [
     title: 'Oil pressure is very low',
     explanation:
       'The engine is not getting enough oil. Running it like this can ruin it within minutes.',
-    advice: 'Pull over as soon as it is safe and shut the engine off. Call your fleet.',
+    advice:
+      'Pull over as soon as it is safe and shut the engine off. It may lose power or shut itself down first. Call your fleet.',
   },
   {
     spn: 100,
