@@ -1,6 +1,10 @@
 const nodePreset = require('./jest.node-preset');
 
-const moduleNameMapper = { '^@/(.*)$': '<rootDir>/mobile/src/$1' };
+const moduleNameMapper = {
+  '^@/(.*)$': '<rootDir>/mobile/src/$1',
+  '^@dev/(.*)$': '<rootDir>/dev/$1',
+  '^@tests/(.*)$': '<rootDir>/tests/$1',
+};
 
 // Name prefixes of the packages that publish untranspiled code for React Native.
 const transformedPackages = [

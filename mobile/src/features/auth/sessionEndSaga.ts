@@ -1,0 +1,55 @@
+import type { Channel } from 'redux-saga';
+import { call, race, spawn, take, type SagaGenerator } from 'typed-redux-saga';
+
+import type { Services } from '@/app/Services';
+import { translate } from '@/i18n';
+import { logError } from '@/lib/logError';
+import { toApiError } from '@/services/api/ApiError';
+import { postLogout } from '@/services/api/authApi';
+import type { HttpConfig } from '@/services/api/httpClient';
+import type { SessionTokens } from '@/services/api/SessionTokens';
+import { tryShowNotification } from '@/services/notifications/tryShowNotification';
+import type { StoredSession } from '@/services/tokenStorage/TokenStorage';
+
+import { signOutRequested } from './authSlice';
+import { storeSession } from './sessionStorageSaga';
+
+function* revokeRefreshToken(http: HttpConfig, refreshToken: string): SagaGenerator<void> {
+  try {
+    yield* call(postLogout, http, refreshToken);
+  } catch (error) {
+    // Signing out offline is normal: the phone has deleted the token, and it expires unused.
+    if (toApiError(error).kind !== 'network') logError('POST /auth/logout failed', error);
+  }
+}
+
+/** Stores each change of tokens until the driver signs out or the server ends the session. */
+export function* waitForSessionEnd(
+  { tokenStorage, notifications, http }: Services,
+  tokens: SessionTokens,
+  sessionChanges: Channel<StoredSession>,
+): SagaGenerator<'signedOut' | 'expired'> {
+  while (true) {
+    const { changedSession } = yield* race({
+      changedSession: take(sessionChanges),
+      signOut: take(signOutRequested.type),
+    });
+
+    if (!changedSession) {
+      yield* storeSession(tokenStorage, null);
+      yield* spawn(revokeRefreshToken, http, tokens.current.refreshToken);
+      return 'signedOut';
+    }
+
+    yield* storeSession(tokenStorage, changedSession);
+    if (changedSession.tokens === null) {
+      yield* call(tryShowNotification, notifications, {
+        id: 'session-expired',
+        channel: 'account' as const,
+        title: translate('auth.expiredNotification.title'),
+        body: translate('auth.expiredNotification.body'),
+      });
+      return 'expired';
+    }
+  }
+}

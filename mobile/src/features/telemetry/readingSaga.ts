@@ -1,0 +1,50 @@
+import { fork, select, take, type SagaGenerator } from 'typed-redux-saga';
+
+import type { TruckContext } from '@/app/sagaContext';
+import { hasEngineData } from '@/features/link/frame';
+import { frameReceived } from '@/features/link/linkSlice';
+import { selectTruckPosition } from '@/features/location/locationSlice';
+import { saveRecords } from '@/features/sync/saveRecords';
+
+import { insertReading, type Reading } from './readingRepository';
+import { getCurrentMetrics, isStale } from './samples';
+import { selectLatestSamples } from './telemetrySlice';
+
+export const READING_INTERVAL_MS = 5_000;
+
+function* saveReading(
+  { services, database, truck }: TruckContext,
+  nowMs: number,
+): SagaGenerator<void> {
+  const samples = yield* select(selectLatestSamples);
+  const lastPosition = yield* select(selectTruckPosition);
+  const position = lastPosition && !isStale(lastPosition.timestampMs, nowMs) ? lastPosition : null;
+
+  const reading: Reading = {
+    id: services.crypto.createUuid(),
+    truckId: truck.id,
+    ts: nowMs,
+    ...getCurrentMetrics(samples, nowMs),
+    lat: position?.lat ?? null,
+    lon: position?.lon ?? null,
+  };
+  yield* saveRecords(database, {
+    write: (transaction) => insertReading(transaction, reading),
+    queue: [{ entity: 'reading', entityId: reading.id }],
+    isUrgent: false,
+  });
+}
+
+/** Stores a Reading at the first frame of each 5 s interval of the clock, so jitter adds no drift. */
+export function* recordReadings(context: TruckContext): SagaGenerator<void> {
+  let lastIntervalIndex: number | null = null;
+
+  while (true) {
+    const { payload: frame } = yield* take(frameReceived.match);
+    const intervalIndex = Math.floor(frame.receivedAtMs / READING_INTERVAL_MS);
+    if (intervalIndex === lastIntervalIndex || !hasEngineData(frame)) continue;
+
+    lastIntervalIndex = intervalIndex;
+    yield* fork(saveReading, context, frame.receivedAtMs);
+  }
+}

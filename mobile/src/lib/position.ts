@@ -1,0 +1,5 @@
+/** WGS 84 coordinates in degrees. */
+export interface Position {
+  lat: number;
+  lon: number;
+}
