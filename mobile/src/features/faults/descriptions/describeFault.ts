@@ -1,24 +1,28 @@
 import { i18n, translate } from '@/i18n';
 
+import { expandEntry } from './expandEntry';
 import type { FaultDescription } from './faultDescription';
 import { FAULT_TABLE } from './table';
 
-function getEntryKey(spn: number, fmi: number | null): string {
+function getCodeKey(spn: number, fmi: number | null): string {
   return `${spn}.${fmi ?? 'general'}`;
 }
 
-const entriesByKey = new Map(
-  FAULT_TABLE.map((entry) => [getEntryKey(entry.spn, entry.fmi), entry]),
+const descriptionsByKey = new Map(
+  FAULT_TABLE.flatMap(expandEntry).map((description) => [
+    getCodeKey(description.spn, description.fmi),
+    description,
+  ]),
 );
 
 /** The table holds the English text; a locale overrides it under `faultCodes.entries`. */
-function translateEntry(entry: FaultDescription): FaultDescription {
-  const scope = `faultCodes.entries.${getEntryKey(entry.spn, entry.fmi)}`;
+function translateDescription(description: FaultDescription): FaultDescription {
+  const scope = `faultCodes.entries.${getCodeKey(description.spn, description.fmi)}`;
   return {
-    ...entry,
-    title: i18n.t(`${scope}.title`, { defaultValue: entry.title }),
-    explanation: i18n.t(`${scope}.explanation`, { defaultValue: entry.explanation }),
-    advice: i18n.t(`${scope}.advice`, { defaultValue: entry.advice }),
+    ...description,
+    title: i18n.t(`${scope}.title`, { defaultValue: description.title }),
+    explanation: i18n.t(`${scope}.explanation`, { defaultValue: description.explanation }),
+    advice: i18n.t(`${scope}.advice`, { defaultValue: description.advice }),
   };
 }
 
@@ -30,14 +34,14 @@ function describeFailureMode(fmi: number): string {
 
 /** Looks up the exact pair, then the SPN's general entry, then falls back to "unrecognized". */
 export function describeFault(spn: number, fmi: number): FaultDescription {
-  const exactEntry = entriesByKey.get(getEntryKey(spn, fmi));
-  if (exactEntry) {
-    return translateEntry(exactEntry);
+  const exactMatch = descriptionsByKey.get(getCodeKey(spn, fmi));
+  if (exactMatch) {
+    return translateDescription(exactMatch);
   }
 
-  const generalEntry = entriesByKey.get(getEntryKey(spn, null));
-  if (generalEntry) {
-    const description = translateEntry(generalEntry);
+  const generalMatch = descriptionsByKey.get(getCodeKey(spn, null));
+  if (generalMatch) {
+    const description = translateDescription(generalMatch);
     return {
       ...description,
       explanation: `${description.explanation} ${describeFailureMode(fmi)}`,

@@ -11,3 +11,10 @@ export interface FaultDescription {
   advice: string;
   severity: Severity;
 }
+
+/** One text of the bundled table. It applies to every combination of its `spns` and `fmis`. */
+export interface FaultTableEntry extends Omit<FaultDescription, 'spn' | 'fmi'> {
+  spns: readonly number[];
+  /** `null` makes this the general entry of each SPN. */
+  fmis: readonly number[] | null;
+}

@@ -1,0 +1,103 @@
+// Advice that several table entries share.
+
+export const MENTION_IN_REPORT = 'Mention it in your next inspection report.';
+
+// Stopping
+export const PULL_OVER = 'Pull over as soon as it is safe.';
+export const STOP_ENGINE =
+  'Pull over as soon as it is safe and shut the engine off. It may lose power or shut itself down first.';
+export const STOP_BEFORE_STALL =
+  'Turn on your hazard lights and pull over as soon as it is safe. The engine may lose power or stop, which makes the steering heavy. Call your fleet.';
+export const STOP_BEFORE_IDLE =
+  'Turn on your hazard lights and pull over as soon as it is safe, while you still have speed. The engine may lose power without warning. Call your fleet.';
+export const STOP_FOR_FILTER =
+  'Pull over as soon as it is safe, clear of dry grass, and shut the engine off. It may lose power or shut itself down first. Do not start a regen. Call your fleet.';
+export const STOP_FOR_HOT_EXHAUST =
+  'Pull over as soon as it is safe, clear of dry grass and fuel, and shut the engine off. It may lose power or shut itself down first. Stay away from the exhaust. Call emergency services if you see fire, then your fleet.';
+export const STOP_FOR_AIR =
+  'Pull over as soon as it is safe, braking steadily without pumping the pedal. Set the parking brake and stay parked until both air gauges are back to normal. Call your fleet if the air fell while driving or does not build.';
+export const STOP_FOR_TIRE =
+  'Hold the wheel firmly, ease off and slow down gradually. Pull over as soon as it is safe. Stay away from the tire and call your fleet.';
+export const STOP_FOR_TRANSMISSION =
+  'Pull over as soon as it is safe, well clear of traffic, since the truck may not move again.';
+
+// Engine and fuel
+export const POWER_LOSS = 'The engine may lose power.';
+export const LOW_POWER_CAUTION =
+  'Have it checked today. The engine may lose power, so allow more room to merge and climb.';
+export const DERATE_CAUTION =
+  'Expect to lose power, and allow more room to merge and climb. Follow the advice for any other active fault, and call your fleet at the next safe stop. If the cause is a DEF fault, a restart or refueling can bring on a limit of 5 mph (8 km/h).';
+export const STALL_RISK =
+  'Have it checked today. If the engine stumbles or cuts out, turn on your hazard lights and pull over.';
+export const PEDAL_RISK =
+  'Have it checked today. The engine may lose power: if it stops following the accelerator, turn on your hazard lights and pull over.';
+export const RESTART_RISK =
+  'Have it checked today, and park only where a truck that will not restart is safe.';
+export const MISFIRE_CAUTION =
+  'Avoid hard pulls and have it checked today. The engine may lose power. Pull over if it knocks, shakes badly or smokes heavily.';
+export const CHECK_OIL =
+  'Stop at the next safe place, shut the engine off and check the oil level.';
+export const TURBO_FAILURE_RISK =
+  'Have it checked today, and pull over if you hear a loud whine or see heavy smoke.';
+export const POWER_AND_BRAKING_LOSS =
+  'Have it checked today. The engine may lose power and engine braking, so slow down and gear down before downgrades.';
+export const REFUEL_BY_DISTANCE = `Go by the miles since your last fill, and fill up early. ${MENTION_IN_REPORT}`;
+export const FUEL_LEAK_RISK = 'If you smell or see fuel, pull over and call your fleet.';
+export const FUEL_SPRAY_WARNING = 'Never feel for a leak: fuel under pressure can pierce skin.';
+
+// Cooling
+export const HOT_COOLANT_WARNING = 'Never open the coolant cap while the engine is hot.';
+export const REDUCE_HEAT =
+  'Ease off, gear down on climbs and turn off the air conditioning. If it does not cool, pull over and call your fleet.';
+export const WATCH_TEMPERATURE =
+  'Watch the coolant temperature, pull over if it climbs past normal, and have it checked today.';
+
+// Exhaust filter
+export const FILTER_CHECK =
+  'Avoid long idling, and have it checked today. If the exhaust filter clogs, the engine will lose power.';
+export const REGEN_SAFETY =
+  'The exhaust gets very hot, so park outdoors, clear of people, fuel and dry grass, and stay with the truck.';
+export const PARKED_REGEN = `Do a parked regen at the next safe place, if the dash allows one. ${REGEN_SAFETY}`;
+
+// DEF. Some engines apply the speed limit at the next shutdown, refueling or long idle.
+export const SPEED_LIMIT_RISK =
+  'If it is not fixed, the engine may lose power and be limited to 5 mph (8 km/h).';
+const LIMIT_TRIGGERS = 'On some trucks a restart, refueling or long idling brings on that limit.';
+export const EMISSIONS_REPAIR = `Have it checked today. ${SPEED_LIMIT_RISK}`;
+export const DEF_REPAIR = `Ask your fleet for a repair today, before you park for the night. ${SPEED_LIMIT_RISK} ${LIMIT_TRIGGERS}`;
+export const DEF_REFILL = `Go straight to the nearest place that sells DEF, and add it before any diesel. Without it the engine will lose power and can be limited to 5 mph (8 km/h). ${LIMIT_TRIGGERS}`;
+export const DEF_QUALITY = `Add nothing but new DEF, and tell your fleet today where you last filled it. The tank may need draining. ${SPEED_LIMIT_RISK} ${LIMIT_TRIGGERS}`;
+export const INDUCEMENT_CAUTION = `Stop briefly somewhere safe, leave the engine running and call your fleet about the nearest shop. Add DEF if it is low. The engine will lose power and can be limited to 5 mph (8 km/h). ${LIMIT_TRIGGERS}`;
+
+// Brakes and tires
+export const ABS_CAUTION =
+  'Leave extra room and brake early and gently, above all on slick roads. Have it checked today.';
+export const IF_ABS_LAMP = 'If the ABS lamp is on, leave extra room and brake gently.';
+export const WHEEL_BEARING_RISK =
+  'If that wheel wobbles, smokes or leaks oil, pull over and call your fleet.';
+export const STABILITY_CAUTION =
+  'Take curves, ramps and slick roads more slowly than usual, and have it checked today.';
+export const CHECK_AIR_GAUGES =
+  'Stop at the next safe place and check that both air gauges build and hold pressure. If either does not, call your fleet before you drive on. Have it checked today.';
+export const CHECK_BRAKE_LIGHTS =
+  'Drive without cruise control, and check the brake lights at the next safe stop. Call your fleet before you drive on if they are out, and otherwise have it checked today.';
+export const ENGINE_BRAKE_CAUTION =
+  'Do not count on engine braking: slow down and gear down before downgrades. Have it checked today.';
+export const CHECK_TIRES_DAILY = `Look over your tires at each stop and check them with a gauge daily. ${MENTION_IN_REPORT}`;
+export const CHECK_TIRES_NOW =
+  'Slow down, and check the tires with a gauge at the next safe place. Call your fleet before you drive on a tire that is damaged, leaking or very low, and do not inflate it yourself.';
+
+// Transmission and axles
+export const SHIFTING_CAUTION =
+  'Have it checked today. If it stops shifting, pull over well clear of traffic, since it may not go back into gear.';
+export const REDUCE_CLUTCH_SLIP =
+  'Start in a low gear, avoid creeping, and hold the truck on hills with the brakes.';
+export const AXLE_CHECK =
+  'Look for oil leaks at the axle at your next stop, and have it checked today. Pull over if you hear grinding or smell burning.';
+
+// Electrical and cab
+export const CONTROLLER_CAUTION = `Have it checked today. ${IF_ABS_LAMP} Pull over if the red stop lamp comes on, or if the truck starts to lose power or stops shifting.`;
+export const OVERCHARGE_CAUTION =
+  'Watch the voltage gauge and have it checked today. If you smell rotten eggs, pull over, shut the engine off and keep away from the batteries.';
+export const DRIVER_ASSIST_CAUTION =
+  'Drive without cruise control, leave extra room and do not count on a warning. Have it checked today.';

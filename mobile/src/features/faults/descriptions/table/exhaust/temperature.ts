@@ -1,0 +1,88 @@
+import type { FaultTableEntry } from '../../faultDescription';
+import { EMISSIONS_REPAIR, FILTER_CHECK, POWER_LOSS, STOP_FOR_HOT_EXHAUST } from '../advice';
+
+const EXHAUST_TEMPERATURE_SPNS = [
+  173, 1180, 1184, 3241, 3242, 3245, 3246, 3249, 3250, 4360, 4363, 4765, 4766, 5862,
+];
+
+export const TEMPERATURE_FAULTS: readonly FaultTableEntry[] = [
+  {
+    spns: [173, 1180, 1184, 3241, 3245, 3249],
+    fmis: null,
+    severity: 'warning',
+    title: 'Exhaust temperature may read wrong',
+    explanation:
+      'The engine cannot trust one of its exhaust temperature sensors, so the exhaust filter may not clean itself.',
+    advice: EMISSIONS_REPAIR,
+  },
+  {
+    spns: [3242, 3246, 3250, 4765, 4766],
+    fmis: null,
+    severity: 'warning',
+    title: 'Exhaust filter heat sensor fault',
+    explanation:
+      'The engine cannot trust a temperature sensor at the exhaust filter, so the filter may not clean itself.',
+    advice: EMISSIONS_REPAIR,
+  },
+  {
+    spns: [4360, 4363, 5862],
+    fmis: null,
+    severity: 'warning',
+    title: 'Exhaust catalyst heat sensor fault',
+    explanation:
+      'The engine cannot trust a temperature sensor that it uses to decide when to spray DEF.',
+    advice: EMISSIONS_REPAIR,
+  },
+  {
+    spns: [173, 1180, 1184, 3241, 3245, 3249],
+    fmis: [0],
+    severity: 'critical',
+    title: 'Exhaust is dangerously hot',
+    explanation: 'The exhaust is hot enough to damage the engine or start a fire.',
+    advice: STOP_FOR_HOT_EXHAUST,
+  },
+  {
+    spns: [3242, 3246, 3250, 4765, 4766],
+    fmis: [0],
+    severity: 'critical',
+    title: 'Exhaust filter is dangerously hot',
+    explanation:
+      'Fuel or oil may be burning inside the exhaust filter. It can melt or start a fire.',
+    advice: STOP_FOR_HOT_EXHAUST,
+  },
+  {
+    spns: [4360, 4363, 5862],
+    fmis: [0],
+    severity: 'critical',
+    title: 'Exhaust catalyst is dangerously hot',
+    explanation:
+      'Fuel or oil may be burning inside the exhaust. It can ruin the catalyst or start a fire.',
+    advice: STOP_FOR_HOT_EXHAUST,
+  },
+  {
+    spns: EXHAUST_TEMPERATURE_SPNS,
+    fmis: [14, 15, 16, 31],
+    severity: 'warning',
+    title: 'Exhaust may be running too hot',
+    explanation:
+      'The engine has raised a warning about heat in the exhaust. Fuel or oil may be getting into it.',
+    advice: `Ease off, do not start a regen, and park clear of dry grass. Have it checked today, and pull over if you see smoke or the red stop lamp. ${POWER_LOSS}`,
+  },
+  {
+    spns: EXHAUST_TEMPERATURE_SPNS,
+    fmis: [1, 17, 18],
+    severity: 'warning',
+    title: 'Exhaust is not getting hot enough',
+    explanation: 'The exhaust is too cool to burn the soot out of its filter.',
+    advice: FILTER_CHECK,
+  },
+  {
+    spns: [5742, 5743, 6882],
+    fmis: null,
+    severity: 'warning',
+    title: 'Exhaust heat sensor unit fault',
+    explanation:
+      'The unit that reads several exhaust temperature sensors has a problem, so the exhaust may not be cleaned properly.',
+    advice: EMISSIONS_REPAIR,
+  },
+];
