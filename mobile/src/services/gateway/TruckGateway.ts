@@ -20,3 +20,9 @@ export interface TruckGateway {
   /** Makes one connection attempt. The returned function ends it at any stage. */
   openConnection(gatewayId: string, listener: (event: GatewayEvent) => void): Unsubscribe;
 }
+
+/** The GATT service that a gateway advertises, and its characteristic that notifies frames. */
+export interface GatewayUuids {
+  serviceUuid: string;
+  characteristicUuid: string;
+}

@@ -1,0 +1,23 @@
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+import type { GatewayUuids } from '@/services/gateway/TruckGateway';
+
+/** What app.config.ts validates and embeds in a build as `extra`. */
+export interface EmbeddedConfig {
+  apiUrl: string;
+  gatewayUuids: GatewayUuids;
+  hasAndroidMapsKey: boolean;
+  hasIosMapsKey: boolean;
+}
+
+const { extra, version } = Constants.expoConfig as { extra: EmbeddedConfig; version: string };
+
+/** The settings of this build. */
+export const appConfig = {
+  apiUrl: extra.apiUrl,
+  gatewayUuids: extra.gatewayUuids,
+  /** Whether the build has a Google Maps key for this platform. */
+  hasMapsKey: Platform.OS === 'ios' ? extra.hasIosMapsKey : extra.hasAndroidMapsKey,
+  version,
+};
