@@ -15,10 +15,12 @@ export function createTextSchema(maxLength: number): z.ZodString {
 /** A fleet, driver or truck id: free text that the fleet platform chooses. */
 export const idSchema = createTextSchema(MAX_ID_LENGTH);
 
+/** No time zone is more than 14 hours from UTC, and PostgreSQL refuses much larger offsets. */
 export const timestampSchema = z.iso
   .datetime({ offset: true })
   .max(35)
-  .startsWith('20', 'must be in the years 2000 to 2099');
+  .startsWith('20', 'must be in the years 2000 to 2099')
+  .regex(/(Z|[+-](0\d|1[0-4]):\d\d)$/, 'must end with Z or an offset under 15 hours');
 
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);

@@ -1,0 +1,33 @@
+import { DatabaseError } from 'pg';
+
+/**
+ * SQLSTATE prefixes that a retry can cure: connection failure, a read-only standby,
+ * deadlock, lack of resources, and shutdown or statement timeout.
+ */
+const TRANSIENT_SQLSTATE = /^(08|25006|40|53|57)/;
+
+/** Returns `host:port/database`, without the credentials. */
+export function formatDatabaseAddress(databaseUrl: string): string {
+  const { host, pathname } = new URL(databaseUrl);
+  return `${host}${pathname}`;
+}
+
+export class DatabaseUnavailableError extends Error {
+  override name = 'DatabaseUnavailableError';
+
+  constructor(databaseUrl: string, cause: unknown) {
+    // When every address of a host refuses, Node's AggregateError has a code but no message.
+    const { message, code } = cause as NodeJS.ErrnoException;
+    super(`PostgreSQL is unavailable at ${formatDatabaseAddress(databaseUrl)}: ${message || code}`);
+  }
+}
+
+/** pg reports a lost connection or a timeout as a plain Error, with no SQLSTATE. */
+export function isTransientQueryError(error: unknown): boolean {
+  return !(error instanceof DatabaseError) || TRANSIENT_SQLSTATE.test(error.code ?? '');
+}
+
+export function isConstraintViolation(error: unknown, constraintName: string): boolean {
+  // Citus appends the shard id to the name.
+  return error instanceof DatabaseError && (error.constraint ?? '').startsWith(constraintName);
+}

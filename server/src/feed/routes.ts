@@ -1,0 +1,38 @@
+import { createRoute } from '@hono/zod-openapi';
+
+import type { Database } from '../database/database';
+import { pageQuerySchema } from '../http/paging';
+import {
+  createRouter,
+  describeResponse,
+  ERROR_RESPONSES,
+  FLEET_ROUTE,
+  type Router,
+} from '../http/router';
+import { readFeed } from './queries';
+import { feedPageSchema, feedParamsSchema } from './schemas';
+
+const feedRoute = createRoute({
+  ...FLEET_ROUTE,
+  method: 'get',
+  path: '/fleet/feed/{entity}',
+  operationId: 'readFeed',
+  summary: 'Read every row written since a cursor',
+  request: { params: feedParamsSchema, query: pageQuerySchema },
+  responses: {
+    200: describeResponse('Rows in the order of their latest write.', feedPageSchema),
+    ...ERROR_RESPONSES,
+  },
+});
+
+export function createFeedRoutes(database: Database): Router {
+  const router = createRouter();
+
+  router.openapi(feedRoute, async (context) => {
+    const { entity } = context.req.valid('param');
+    const query = context.req.valid('query');
+    return context.json(await readFeed(database, context.get('fleetId'), entity, query), 200);
+  });
+
+  return router;
+}
