@@ -25,8 +25,10 @@ const DANGEROUS_MEASUREMENTS = [
 
 describe('fault severity', () => {
   it.each([
+    [91, 2],
     [91, 3],
     [91, 4],
+    [91, 9],
     [94, 0],
     [100, 1],
     [105, 0],
@@ -45,21 +47,26 @@ describe('fault severity', () => {
     [612, 2],
     [629, 9],
     [635, 7],
+    [641, 9],
     [974, 3],
     [974, 4],
     [1131, 0],
     [1664, 31],
+    [3242, 16],
+    [3246, 16],
+    [4363, 16],
     [5246, 0],
+    [6150, 12],
   ])('is critical for %i/%i, whose published lamp is red', (spn, fmi) => {
     expect(describeFault(spn, fmi).severity).toBe('critical');
   });
 
   it.each([
-    [91, 9],
+    [37, 1],
+    [1109, 0],
     [2623, 4],
     [3251, 0],
     [3719, 0],
-    [6150, 12],
   ])('is critical for %i/%i, which can disable the truck', (spn, fmi) => {
     expect(describeFault(spn, fmi).severity).toBe('critical');
   });

@@ -52,9 +52,10 @@ export const REDUCE_HEAT =
 export const WATCH_TEMPERATURE =
   'Watch the coolant temperature, pull over if it climbs past normal, and have it checked today.';
 
-// Exhaust filter
+// Exhaust
 export const FILTER_CHECK =
   'Avoid long idling, and have it checked today. If the exhaust filter clogs, the engine will lose power.';
+export const HOT_EXHAUST_CAUTION = `Ease off, do not start a regen, and park clear of dry grass. Have it checked today, and pull over if you see smoke or the red stop lamp. ${POWER_LOSS}`;
 export const REGEN_SAFETY =
   'The exhaust gets very hot, so park outdoors, clear of people, fuel and dry grass, and stay with the truck.';
 export const PARKED_REGEN = `Do a parked regen at the next safe place, if the dash allows one. ${REGEN_SAFETY}`;
@@ -65,7 +66,7 @@ export const SPEED_LIMIT_RISK =
 const LIMIT_TRIGGERS = 'On some trucks a restart, refueling or long idling brings on that limit.';
 export const EMISSIONS_REPAIR = `Have it checked today. ${SPEED_LIMIT_RISK}`;
 export const DEF_REPAIR = `Ask your fleet for a repair today, before you park for the night. ${SPEED_LIMIT_RISK} ${LIMIT_TRIGGERS}`;
-export const DEF_REFILL = `Go straight to the nearest place that sells DEF, and add it before any diesel. Without it the engine will lose power and can be limited to 5 mph (8 km/h). ${LIMIT_TRIGGERS}`;
+export const DEF_REFILL = `Go straight to the nearest place that sells DEF, and fill the DEF tank before you refuel. Without it the engine will lose power and can be limited to 5 mph (8 km/h). ${LIMIT_TRIGGERS}`;
 export const DEF_QUALITY = `Add nothing but new DEF, and tell your fleet today where you last filled it. The tank may need draining. ${SPEED_LIMIT_RISK} ${LIMIT_TRIGGERS}`;
 export const INDUCEMENT_CAUTION = `Stop briefly somewhere safe, leave the engine running and call your fleet about the nearest shop. Add DEF if it is low. The engine will lose power and can be limited to 5 mph (8 km/h). ${LIMIT_TRIGGERS}`;
 

@@ -3,6 +3,7 @@ import {
   LOW_POWER_CAUTION,
   POWER_AND_BRAKING_LOSS,
   POWER_LOSS,
+  PULL_OVER,
   TURBO_FAILURE_RISK,
 } from '../advice';
 
@@ -60,12 +61,11 @@ export const TURBO_FAULTS: readonly FaultTableEntry[] = [
   },
   {
     spns: [641],
-    fmis: [9],
-    severity: 'warning',
-    title: 'Lost contact with the turbo',
-    explanation:
-      'The engine cannot reach the part that adjusts the turbo. Pulling power and the engine brake can both be weak.',
-    advice: POWER_AND_BRAKING_LOSS,
+    fmis: [9, 12],
+    severity: 'critical',
+    title: 'Engine has lost control of the turbo',
+    explanation: 'The unit that adjusts the turbo has failed or stopped answering.',
+    advice: `${PULL_OVER} The engine may lose power and engine braking, so do not start down a grade. Call your fleet.`,
   },
   {
     spns: [641, 2795],

@@ -26,7 +26,7 @@ export const STABILITY_FAULTS: readonly FaultTableEntry[] = [
     severity: 'warning',
     title: 'Brake pedal pressure sensor fault',
     explanation:
-      'The brake computer cannot tell how firmly you are braking, so stability control may be off. Normal braking still works.',
+      'The brake computer cannot tell how firmly you are braking, so stability control may be off. Normal braking should still work.',
     advice: STABILITY_CAUTION,
   },
   {

@@ -62,7 +62,7 @@ export const VALVES_FAULTS: readonly FaultTableEntry[] = [
     severity: 'warning',
     title: 'ABS valves have a power fault',
     explanation:
-      'A circuit that several ABS valves share has a problem, so ABS may be off. Normal braking still works.',
+      'A circuit that several ABS valves share has a problem, so ABS may be off. Normal braking should still work.',
     advice: ABS_CAUTION,
   },
   {

@@ -8,7 +8,7 @@ export const WHEEL_SENSORS_FAULTS: readonly FaultTableEntry[] = [
     severity: 'warning',
     title: 'Left front ABS sensor fault',
     explanation:
-      'The brakes are not getting a good speed signal from the left front wheel, so it can lock in a sudden stop. Normal braking still works.',
+      'The brakes are not getting a good speed signal from the left front wheel, so it can lock in a sudden stop. Normal braking should still work.',
     advice: ABS_CAUTION,
   },
   {
@@ -17,7 +17,7 @@ export const WHEEL_SENSORS_FAULTS: readonly FaultTableEntry[] = [
     severity: 'warning',
     title: 'Right front ABS sensor fault',
     explanation:
-      'The brakes are not getting a good speed signal from the right front wheel, so it can lock in a sudden stop. Normal braking still works.',
+      'The brakes are not getting a good speed signal from the right front wheel, so it can lock in a sudden stop. Normal braking should still work.',
     advice: ABS_CAUTION,
   },
   {
@@ -26,7 +26,7 @@ export const WHEEL_SENSORS_FAULTS: readonly FaultTableEntry[] = [
     severity: 'warning',
     title: 'Left drive axle ABS sensor fault',
     explanation:
-      'The brakes are not getting a good speed signal from the left drive wheel, so it can lock in a sudden stop. Normal braking still works.',
+      'The brakes are not getting a good speed signal from the left drive wheel, so it can lock in a sudden stop. Normal braking should still work.',
     advice: ABS_CAUTION,
   },
   {
@@ -35,7 +35,7 @@ export const WHEEL_SENSORS_FAULTS: readonly FaultTableEntry[] = [
     severity: 'warning',
     title: 'Right drive axle ABS sensor fault',
     explanation:
-      'The brakes are not getting a good speed signal from the right drive wheel, so it can lock in a sudden stop. Normal braking still works.',
+      'The brakes are not getting a good speed signal from the right drive wheel, so it can lock in a sudden stop. Normal braking should still work.',
     advice: ABS_CAUTION,
   },
   {
@@ -44,7 +44,7 @@ export const WHEEL_SENSORS_FAULTS: readonly FaultTableEntry[] = [
     severity: 'warning',
     title: 'Left third axle ABS sensor fault',
     explanation:
-      'The brakes are not getting a good speed signal from the third axle’s left wheel, so it can lock in a sudden stop. Normal braking still works.',
+      'The brakes are not getting a good speed signal from the third axle’s left wheel, so it can lock in a sudden stop. Normal braking should still work.',
     advice: ABS_CAUTION,
   },
   {
@@ -53,7 +53,7 @@ export const WHEEL_SENSORS_FAULTS: readonly FaultTableEntry[] = [
     severity: 'warning',
     title: 'Right third axle ABS sensor fault',
     explanation:
-      'The brakes are not getting a good speed signal from the third axle’s right wheel, so it can lock in a sudden stop. Normal braking still works.',
+      'The brakes are not getting a good speed signal from the third axle’s right wheel, so it can lock in a sudden stop. Normal braking should still work.',
     advice: ABS_CAUTION,
   },
   {
@@ -62,7 +62,7 @@ export const WHEEL_SENSORS_FAULTS: readonly FaultTableEntry[] = [
     severity: 'warning',
     title: 'Left front ABS signal is weak',
     explanation:
-      'The sensor at the left front wheel is out of position or its ring is damaged. A loose wheel bearing can cause this. Normal braking still works.',
+      'The sensor at the left front wheel is out of position or its ring is damaged. A loose wheel bearing can cause this. Normal braking should still work.',
     advice: `${ABS_CAUTION} ${WHEEL_BEARING_RISK}`,
   },
   {
@@ -71,7 +71,7 @@ export const WHEEL_SENSORS_FAULTS: readonly FaultTableEntry[] = [
     severity: 'warning',
     title: 'Right front ABS signal is weak',
     explanation:
-      'The sensor at the right front wheel is out of position or its ring is damaged. A loose wheel bearing can cause this. Normal braking still works.',
+      'The sensor at the right front wheel is out of position or its ring is damaged. A loose wheel bearing can cause this. Normal braking should still work.',
     advice: `${ABS_CAUTION} ${WHEEL_BEARING_RISK}`,
   },
   {
@@ -80,7 +80,7 @@ export const WHEEL_SENSORS_FAULTS: readonly FaultTableEntry[] = [
     severity: 'warning',
     title: 'Left drive axle ABS signal is weak',
     explanation:
-      'The sensor at the left drive wheel is out of position or its ring is damaged. A loose wheel bearing can cause this. Normal braking still works.',
+      'The sensor at the left drive wheel is out of position or its ring is damaged. A loose wheel bearing can cause this. Normal braking should still work.',
     advice: `${ABS_CAUTION} ${WHEEL_BEARING_RISK}`,
   },
   {
@@ -89,7 +89,7 @@ export const WHEEL_SENSORS_FAULTS: readonly FaultTableEntry[] = [
     severity: 'warning',
     title: 'Right drive axle ABS signal is weak',
     explanation:
-      'The sensor at the right drive wheel is out of position or its ring is damaged. A loose wheel bearing can cause this. Normal braking still works.',
+      'The sensor at the right drive wheel is out of position or its ring is damaged. A loose wheel bearing can cause this. Normal braking should still work.',
     advice: `${ABS_CAUTION} ${WHEEL_BEARING_RISK}`,
   },
   {
@@ -98,7 +98,7 @@ export const WHEEL_SENSORS_FAULTS: readonly FaultTableEntry[] = [
     severity: 'warning',
     title: 'Left third axle ABS signal is weak',
     explanation:
-      'The sensor at the third axle’s left wheel is out of position or its ring is damaged. A loose wheel bearing can cause this. Normal braking still works.',
+      'The sensor at the third axle’s left wheel is out of position or its ring is damaged. A loose wheel bearing can cause this. Normal braking should still work.',
     advice: `${ABS_CAUTION} ${WHEEL_BEARING_RISK}`,
   },
   {
@@ -107,7 +107,7 @@ export const WHEEL_SENSORS_FAULTS: readonly FaultTableEntry[] = [
     severity: 'warning',
     title: 'Right third axle ABS signal is weak',
     explanation:
-      'The sensor at the third axle’s right wheel is out of position or its ring is damaged. A loose wheel bearing can cause this. Normal braking still works.',
+      'The sensor at the third axle’s right wheel is out of position or its ring is damaged. A loose wheel bearing can cause this. Normal braking should still work.',
     advice: `${ABS_CAUTION} ${WHEEL_BEARING_RISK}`,
   },
   {

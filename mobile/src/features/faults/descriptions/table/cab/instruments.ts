@@ -3,7 +3,7 @@ import { MENTION_IN_REPORT, POWER_LOSS } from '../advice';
 
 export const INSTRUMENTS_FAULTS: readonly FaultTableEntry[] = [
   {
-    spns: [84, 228, 1624],
+    spns: [84, 228, 1623, 1624],
     fmis: null,
     severity: 'warning',
     title: 'Speedometer may be wrong',

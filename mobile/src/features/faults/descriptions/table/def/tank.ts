@@ -42,7 +42,7 @@ export const TANK_FAULTS: readonly FaultTableEntry[] = [
     severity: 'warning',
     title: 'Truck reports an empty DEF tank',
     explanation:
-      'The truck believes that it is out of DEF. If the tank is not empty, its sensor is faulty.',
+      'The truck believes that it is out of DEF. If the tank is not empty, its sensor needs a repair today.',
     advice: DEF_REFILL,
   },
   {

@@ -1,5 +1,11 @@
 import type { FaultTableEntry } from '../../faultDescription';
-import { DERATE_CAUTION, MENTION_IN_REPORT, STALL_RISK, STOP_BEFORE_STALL } from '../advice';
+import {
+  DERATE_CAUTION,
+  LOW_POWER_CAUTION,
+  MENTION_IN_REPORT,
+  STALL_RISK,
+  STOP_BEFORE_STALL,
+} from '../advice';
 
 export const PROTECTION_FAULTS: readonly FaultTableEntry[] = [
   {
@@ -21,8 +27,17 @@ export const PROTECTION_FAULTS: readonly FaultTableEntry[] = [
     advice: DERATE_CAUTION,
   },
   {
-    spns: [1107, 1109],
+    spns: [1107, 1109, 1110],
     fmis: null,
+    severity: 'warning',
+    title: 'Engine self-shutdown problem',
+    explanation:
+      'There is a problem with the feature that stops the engine to protect it from damage.',
+    advice: `Watch the oil pressure and coolant temperature. ${STALL_RISK}`,
+  },
+  {
+    spns: [1107, 1109],
+    fmis: [0, 1, 11, 14, 15, 16, 17, 18, 31],
     severity: 'critical',
     title: 'Engine is about to shut itself down',
     explanation: 'A serious fault has started the engine’s shutdown countdown.',
@@ -30,12 +45,21 @@ export const PROTECTION_FAULTS: readonly FaultTableEntry[] = [
   },
   {
     spns: [1110],
-    fmis: null,
+    fmis: [0, 1, 11, 14, 15, 16, 17, 18, 31],
     severity: 'critical',
     title: 'Engine shut itself down',
     explanation: 'The engine stopped to protect itself from a serious fault.',
     advice:
       'If you are moving, turn on your hazard lights and steer firmly to a safe place, braking steadily. Restart only to get out of danger. Call your fleet.',
+  },
+  {
+    spns: [1632, 1787],
+    fmis: null,
+    severity: 'warning',
+    title: 'Engine power limit problem',
+    explanation:
+      'A limit on the engine’s pulling power is in force, or the request for one is faulty.',
+    advice: LOW_POWER_CAUTION,
   },
   {
     spns: [1383],

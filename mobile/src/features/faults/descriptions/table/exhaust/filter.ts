@@ -10,7 +10,7 @@ import {
 
 export const FILTER_FAULTS: readonly FaultTableEntry[] = [
   {
-    spns: [81, 3251, 3609, 3610],
+    spns: [81, 3251, 3253, 3609, 3610],
     fmis: null,
     severity: 'warning',
     title: 'Exhaust filter pressure problem',

@@ -1,5 +1,10 @@
 import type { FaultTableEntry } from '../../faultDescription';
-import { EMISSIONS_REPAIR, FILTER_CHECK, POWER_LOSS, STOP_FOR_HOT_EXHAUST } from '../advice';
+import {
+  EMISSIONS_REPAIR,
+  FILTER_CHECK,
+  HOT_EXHAUST_CAUTION,
+  STOP_FOR_HOT_EXHAUST,
+} from '../advice';
 
 const EXHAUST_TEMPERATURE_SPNS = [
   173, 1180, 1184, 3241, 3242, 3245, 3246, 3249, 3250, 4360, 4363, 4765, 4766, 5862,
@@ -35,15 +40,25 @@ export const TEMPERATURE_FAULTS: readonly FaultTableEntry[] = [
   },
   {
     spns: [173, 1180, 1184, 3241, 3245, 3249],
+    fmis: [16],
+    severity: 'warning',
+    title: 'Exhaust is running too hot',
+    explanation:
+      'The exhaust is well above its normal temperature, from hard pulling, an air leak or unburned fuel.',
+    advice: HOT_EXHAUST_CAUTION,
+  },
+  {
+    spns: [173, 1180, 1184, 3241, 3245, 3249],
     fmis: [0],
     severity: 'critical',
     title: 'Exhaust is dangerously hot',
     explanation: 'The exhaust is hot enough to damage the engine or start a fire.',
     advice: STOP_FOR_HOT_EXHAUST,
   },
+  // At the filter and the catalyst, Cummins engines also light the red stop lamp for FMI 16.
   {
     spns: [3242, 3246, 3250, 4765, 4766],
-    fmis: [0],
+    fmis: [0, 16],
     severity: 'critical',
     title: 'Exhaust filter is dangerously hot',
     explanation:
@@ -52,7 +67,7 @@ export const TEMPERATURE_FAULTS: readonly FaultTableEntry[] = [
   },
   {
     spns: [4360, 4363, 5862],
-    fmis: [0],
+    fmis: [0, 16],
     severity: 'critical',
     title: 'Exhaust catalyst is dangerously hot',
     explanation:
@@ -61,12 +76,12 @@ export const TEMPERATURE_FAULTS: readonly FaultTableEntry[] = [
   },
   {
     spns: EXHAUST_TEMPERATURE_SPNS,
-    fmis: [14, 15, 16, 31],
+    fmis: [14, 15, 31],
     severity: 'warning',
     title: 'Exhaust may be running too hot',
     explanation:
       'The engine has raised a warning about heat in the exhaust. Fuel or oil may be getting into it.',
-    advice: `Ease off, do not start a regen, and park clear of dry grass. Have it checked today, and pull over if you see smoke or the red stop lamp. ${POWER_LOSS}`,
+    advice: HOT_EXHAUST_CAUTION,
   },
   {
     spns: EXHAUST_TEMPERATURE_SPNS,

@@ -47,7 +47,7 @@ export const CLUTCH_FAULTS: readonly FaultTableEntry[] = [
     spns: [5939, 5940],
     fmis: null,
     severity: 'warning',
-    title: 'Clutch temperature problem',
+    title: 'Clutch temperature may read wrong',
     explanation: 'The transmission cannot tell how hot the clutch is.',
     advice: `${REDUCE_CLUTCH_SLIP} Have it checked today.`,
   },

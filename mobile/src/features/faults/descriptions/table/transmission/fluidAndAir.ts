@@ -148,6 +148,15 @@ export const FLUID_AND_AIR_FAULTS: readonly FaultTableEntry[] = [
   },
   {
     spns: [75, 77, 78, 578],
+    fmis: [14, 15, 16, 31],
+    severity: 'warning',
+    title: 'An axle is running hot',
+    explanation: 'Heavy pulling, low oil or a worn bearing can heat an axle.',
+    advice:
+      'Slow down, and let it cool at the next safe stop. Look for leaks or smoke without touching it, and call your fleet if it heats up again.',
+  },
+  {
+    spns: [75, 77, 78, 578],
     fmis: [0],
     severity: 'critical',
     title: 'An axle is overheating',

@@ -87,6 +87,16 @@ export const SHIFTING_FAULTS: readonly FaultTableEntry[] = [
     advice: SHIFTING_CAUTION,
   },
   {
+    spns: [583],
+    fmis: null,
+    severity: 'warning',
+    title: 'Hill sensor fault',
+    explanation:
+      'The transmission cannot tell how steep the road is, so it may start in the wrong gear.',
+    advice:
+      'Expect the truck to roll back on hills, and hold it with the brakes. Have it checked today.',
+  },
+  {
     spns: [604],
     fmis: null,
     severity: 'warning',
