@@ -10,10 +10,11 @@ export const FAULTS_MIGRATION = `
     lastSeen INTEGER NOT NULL,
     clearedAt INTEGER,
     occurrences INTEGER NOT NULL,
+    freezeFrameJson TEXT,
     revision INTEGER NOT NULL,
     synced INTEGER NOT NULL DEFAULT 0
   ) STRICT;
 
-  CREATE INDEX faults_by_truck ON faults (truckId, firstSeen);
+  CREATE INDEX faults_by_truck ON faults (truckId, firstSeen, id);
   CREATE UNIQUE INDEX faults_one_active ON faults (truckId, spn, fmi) WHERE state = 'active';
 `;
