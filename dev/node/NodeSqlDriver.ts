@@ -22,6 +22,10 @@ class NodeSqlConnection implements SqlConnection {
     await this.runOperation(() => this.file.exec(sql));
   }
 
+  isInTransaction(): Promise<boolean> {
+    return this.runOperation(() => this.file.inTransaction);
+  }
+
   async close(): Promise<void> {
     this.disconnect('closed');
   }

@@ -1,7 +1,5 @@
 import { Mutex } from 'async-mutex';
 
-import { logError } from '@/lib/logError';
-
 import type { SqlConnection, SqlExecutor, SqlValue } from './SqlConnection';
 
 /**
@@ -11,6 +9,7 @@ import type { SqlConnection, SqlExecutor, SqlValue } from './SqlConnection';
 export class Database {
   private readonly mutex = new Mutex();
   private connection: SqlConnection | null = null;
+  private isClosed = false;
 
   constructor(private readonly openConnection: () => Promise<SqlConnection>) {}
 
@@ -27,23 +26,26 @@ export class Database {
         await connection.runScript('COMMIT');
         return result;
       } catch (error) {
-        // After SQLITE_FULL, SQLite may have rolled back already; ROLLBACK then fails too.
-        await connection
-          .runScript('ROLLBACK')
-          .catch((rollbackError: unknown) => logError('ROLLBACK failed', rollbackError));
+        // After some errors, such as a full disk, SQLite has already rolled back.
+        if (await connection.isInTransaction()) await connection.runScript('ROLLBACK');
         throw error;
       }
     });
   }
 
+  /** Closes the file after the calls that are already waiting. Later calls reject. */
   close(): Promise<void> {
-    return this.mutex.runExclusive(() => this.connection?.close());
+    return this.mutex.runExclusive(() => {
+      this.isClosed = true;
+      return this.connection?.close();
+    });
   }
 
   private runExclusive<Result>(
     work: (connection: SqlConnection) => Promise<Result>,
   ): Promise<Result> {
     return this.mutex.runExclusive(async () => {
+      if (this.isClosed) throw new Error('The database is closed');
       this.connection ??= await this.openConnection();
       return work(this.connection);
     });

@@ -10,6 +10,7 @@ export interface SqlExecutor {
 /** One open SQLite file. It is not safe under concurrency; features use `Database`. */
 export interface SqlConnection extends SqlExecutor {
   runScript(sql: string): Promise<void>;
+  isInTransaction(): Promise<boolean>;
   close(): Promise<void>;
 }
 
