@@ -1,21 +1,31 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+export type WriteFailure = 'newerSchema' | 'unwritable';
+
+interface StorageState {
+  /** Why the latest write failed, or null if it committed. */
+  writeFailure: WriteFailure | null;
+}
+
+const initialState: StorageState = { writeFailure: null };
 
 export const storageSlice = createSlice({
   name: 'storage',
-  initialState: { hasWriteFailed: false },
+  initialState,
   reducers: {
-    writeFailed(state) {
-      state.hasWriteFailed = true;
+    writeFailed(state, action: PayloadAction<WriteFailure>) {
+      state.writeFailure = action.payload;
     },
     writeRecovered(state) {
-      state.hasWriteFailed = false;
+      state.writeFailure = null;
     },
   },
   selectors: {
-    selectHasWriteFailed: (state) => state.hasWriteFailed,
+    selectWriteFailure: (state) => state.writeFailure,
+    selectHasWriteFailed: (state) => state.writeFailure !== null,
   },
 });
 
 export const { writeFailed, writeRecovered } = storageSlice.actions;
 
-export const { selectHasWriteFailed } = storageSlice.selectors;
+export const { selectWriteFailure, selectHasWriteFailed } = storageSlice.selectors;

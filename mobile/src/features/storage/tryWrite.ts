@@ -4,6 +4,7 @@ import { logError } from '@/lib/logError';
 import type { Database } from '@/services/database/Database';
 import type { SqlExecutor } from '@/services/database/SqlConnection';
 
+import { NewerSchemaError } from './applyMigrations';
 import { selectHasWriteFailed, writeFailed, writeRecovered } from './storageSlice';
 
 /** Runs `write` in a transaction and returns whether it committed. A failure shows a banner. */
@@ -16,7 +17,7 @@ export function* tryWrite(
     yield* call(() => database.runTransaction(write));
   } catch (error) {
     if (!hadFailed) logError('SQLite write failed', error);
-    yield* put(writeFailed());
+    yield* put(writeFailed(error instanceof NewerSchemaError ? 'newerSchema' : 'unwritable'));
     return false;
   }
   if (hadFailed) yield* put(writeRecovered());
