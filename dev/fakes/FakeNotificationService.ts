@@ -12,12 +12,16 @@ export class FakeNotificationService implements NotificationService {
   /** Every notification shown so far, oldest first. */
   readonly shown = new ValueEmitter<LocalNotification[]>([]);
   readonly taps = new Emitter<string>();
+  /** The id of the notification whose tap launches the app. The next listener receives it. */
+  launchNotificationId: string | null = null;
 
   async showNotification(notification: LocalNotification): Promise<void> {
     this.shown.emit([...this.shown.value, notification]);
   }
 
   watchTaps(listener: (notificationId: string) => void): Unsubscribe {
+    if (this.launchNotificationId !== null) listener(this.launchNotificationId);
+    this.launchNotificationId = null;
     return this.taps.subscribe(listener);
   }
 }

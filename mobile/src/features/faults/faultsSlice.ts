@@ -21,6 +21,9 @@ interface FaultsState {
 const initialState: FaultsState = { activeFaults: [], alertFaultIds: [], pendingTap: null };
 
 export const pushMessageReceived = createAction<PushMessage>('faults/pushMessageReceived');
+export const notificationTapped = createAction<{ notificationId: string }>(
+  'faults/notificationTapped',
+);
 
 const selectSortedFaults = createSelector(
   (state: FaultsState) => state.activeFaults,
@@ -47,10 +50,10 @@ export const faultsSlice = createSlice({
     faultViewed(state, action: PayloadAction<{ faultId: string }>) {
       state.alertFaultIds = state.alertFaultIds.filter((id) => id !== action.payload.faultId);
     },
-    notificationTapped(state, action: PayloadAction<NotificationTap>) {
+    tapResolved(state, action: PayloadAction<NotificationTap>) {
       state.pendingTap = action.payload;
     },
-    notificationTapHandled(state) {
+    tapHandled(state) {
       state.pendingTap = null;
     },
   },
@@ -72,8 +75,8 @@ export const {
   alertsRaised,
   alertsDismissed,
   faultViewed,
-  notificationTapped,
-  notificationTapHandled,
+  tapResolved,
+  tapHandled,
 } = faultsSlice.actions;
 
 export const { selectActiveFaults, selectActiveFaultCount, selectAlertFaultIds, selectPendingTap } =

@@ -1,0 +1,74 @@
+import {
+  call,
+  put,
+  select,
+  takeEvery,
+  takeLatest,
+  takeLeading,
+  type SagaGenerator,
+} from 'typed-redux-saga';
+
+import type { SessionContext } from '@/app/sagaContext';
+import { selectAssignedTruck } from '@/features/assignment/assignmentSlice';
+import { logError } from '@/lib/logError';
+import type { Database } from '@/services/database/Database';
+import type { DeviceService } from '@/services/device/DeviceService';
+
+import {
+  faultLookupFinished,
+  faultLookupRequested,
+  faultPageFailed,
+  faultPageLoaded,
+  faultPageRequested,
+  faultShareFailed,
+  faultShareRequested,
+  selectNextFaultCursor,
+} from './faultHistorySlice';
+import { getClearedFaultPage, getFault } from './faultRepository';
+
+function* loadNextPage(database: Database): SagaGenerator<void> {
+  const truck = yield* select(selectAssignedTruck);
+  const cursor = yield* select(selectNextFaultCursor);
+  if (!truck || !cursor) return;
+
+  try {
+    const page = yield* call(getClearedFaultPage, database, truck.id, cursor);
+    const currentTruck = yield* select(selectAssignedTruck);
+    if (currentTruck?.id === truck.id) yield* put(faultPageLoaded(page));
+  } catch (error) {
+    logError(`Reading the cleared faults of truck "${truck.id}" failed`, error);
+    yield* put(faultPageFailed());
+  }
+}
+
+function* lookUpFault(
+  database: Database,
+  { payload: { faultId } }: ReturnType<typeof faultLookupRequested>,
+): SagaGenerator<void> {
+  try {
+    const fault = yield* call(getFault, database, faultId);
+    yield* put(faultLookupFinished({ faultId, lookup: { status: 'ready', data: fault } }));
+  } catch (error) {
+    logError(`Reading fault "${faultId}" failed`, error);
+    yield* put(faultLookupFinished({ faultId, lookup: { status: 'error' } }));
+  }
+}
+
+function* shareFault(
+  device: DeviceService,
+  { payload: { faultId, text } }: ReturnType<typeof faultShareRequested>,
+): SagaGenerator<void> {
+  try {
+    yield* call(() => device.shareText(text));
+  } catch (error) {
+    logError(`Sharing fault "${faultId}" failed`, error);
+    yield* put(faultShareFailed({ faultId }));
+  }
+}
+
+/** Serves the requests of the Faults and Fault detail screens. */
+export function* watchFaultHistory({ database, services }: SessionContext): SagaGenerator<void> {
+  yield* takeLatest(faultPageRequested.type, loadNextPage, database);
+  yield* takeEvery(faultLookupRequested.match, lookUpFault, database);
+  yield* takeLeading(faultShareRequested.match, shareFault, services.device);
+}

@@ -1,0 +1,113 @@
+import type { Action } from '@reduxjs/toolkit';
+import { buffers } from 'redux-saga';
+import { call, fork, put, take, type SagaGenerator } from 'typed-redux-saga';
+
+import type { TruckContext } from '@/app/sagaContext';
+import { clockTicked } from '@/features/clock/clockActions';
+import { waitForDuration } from '@/features/clock/clockSaga';
+import { hasEngineData, type Frame } from '@/features/link/frame';
+import { frameReceived, linkConnected } from '@/features/link/linkSlice';
+import { consumeActions } from '@/lib/consumeActions';
+import { logError } from '@/lib/logError';
+import type { PushMessage } from '@/services/push/PushGateway';
+
+import { hasRecentSound } from './alertRules';
+import { applyFrame, getNewReports } from './faultLifeCycle';
+import { activeFaultsChanged, pushMessageReceived } from './faultsSlice';
+import { isSaveDue, readStoredFaults, saveFaults, STORAGE_RETRY_MS } from './faultStorageSaga';
+import { applyPushedFault, applyStoredFaults, getTrackedFaults } from './faultTracker';
+import { commitUpdate } from './faultUpdateSaga';
+import { createPushedFault, createReportedFaults } from './newFaults';
+import { watchNotificationTaps } from './notificationTapSaga';
+import { watchPushMessages } from './pushSaga';
+import { createRecorderState, type RecorderState } from './recorderState';
+
+const ACTION_TYPES = [
+  frameReceived.type,
+  clockTicked.type,
+  linkConnected.type,
+  pushMessageReceived.type,
+];
+
+function* handleFrame(
+  context: TruckContext,
+  state: RecorderState,
+  frame: Frame,
+): SagaGenerator<void> {
+  if (!hasEngineData(frame)) return;
+
+  const nowMs = frame.receivedAtMs;
+  const newReports = getNewReports(state.tracker, frame);
+  const newFaults = yield* createReportedFaults(context, newReports, nowMs);
+  yield* commitUpdate(context, state, applyFrame(state.tracker, frame, newFaults), nowMs);
+}
+
+function* handlePushMessage(
+  context: TruckContext,
+  state: RecorderState,
+  message: PushMessage,
+): SagaGenerator<void> {
+  const nowMs = Date.now();
+  if (message.truckId !== context.truck.id) return;
+  if (hasRecentSound(state.soundTimes, message, nowMs)) return;
+
+  const fault = createPushedFault(context, message, nowMs);
+  yield* commitUpdate(context, state, applyPushedFault(state.tracker, fault), nowMs);
+}
+
+function* handleAction(
+  context: TruckContext,
+  state: RecorderState,
+  action: Action,
+): SagaGenerator<void> {
+  if (frameReceived.match(action)) {
+    yield* handleFrame(context, state, action.payload);
+  } else if (pushMessageReceived.match(action)) {
+    yield* handlePushMessage(context, state, action.payload);
+  } else if (linkConnected.match(action)) {
+    state.tracker = { ...state.tracker, lastDataAtMs: null };
+  } else if (isSaveDue(state, Date.now())) {
+    yield* fork(saveFaults, context, state, { isUrgent: false });
+  }
+}
+
+function* restoreFaults(context: TruckContext, state: RecorderState): SagaGenerator<void> {
+  const { faults, soundTimes } = yield* call(readStoredFaults, context);
+  const nowMs = Date.now();
+  state.soundTimes = { ...soundTimes, ...state.soundTimes };
+  yield* commitUpdate(context, state, applyStoredFaults(state.tracker, faults, nowMs), nowMs);
+  yield* put(activeFaultsChanged(getTrackedFaults(state.tracker)));
+}
+
+function* retryRestore(context: TruckContext, state: RecorderState): SagaGenerator<void> {
+  while (true) {
+    yield* waitForDuration(STORAGE_RETRY_MS);
+    try {
+      yield* restoreFaults(context, state);
+      return;
+    } catch {
+      // `recordFaults` logged the first failure.
+    }
+  }
+}
+
+/** Tracks, stores and alerts the assigned truck's faults. Alerts continue if storage fails. */
+export function* recordFaults(context: TruckContext): SagaGenerator<void> {
+  const state = createRecorderState();
+
+  yield* consumeActions(ACTION_TYPES, buffers.expanding(), function* (actions) {
+    yield* fork(watchPushMessages, context.services.push);
+    try {
+      yield* restoreFaults(context, state);
+    } catch (error) {
+      logError(`Reading the active faults of truck "${context.truck.id}" failed`, error);
+      yield* fork(retryRestore, context, state);
+    }
+    // The tap that launched the app is resolved against the restored faults.
+    yield* fork(watchNotificationTaps, context);
+
+    while (true) {
+      yield* handleAction(context, state, yield* take(actions));
+    }
+  });
+}

@@ -1,0 +1,26 @@
+import type { SoundTimes } from './alertRules';
+import type { FaultEvent } from './faultEvent';
+import { EMPTY_TRACKER, type FaultTracker } from './faultTracker';
+
+/** The working state of `recordFaults`. It changes with every frame, so it stays out of Redux. */
+export interface RecorderState {
+  tracker: FaultTracker;
+  soundTimes: SoundTimes;
+  /** The clock's second at which the store last received the active faults. */
+  publishedAtSec: number;
+  /** The faults that differ from their SQLite row, by id. */
+  unsavedFaults: Map<string, FaultEvent>;
+  saveAttemptedAtMs: number;
+  hasSaveFailed: boolean;
+}
+
+export function createRecorderState(): RecorderState {
+  return {
+    tracker: EMPTY_TRACKER,
+    soundTimes: {},
+    publishedAtSec: 0,
+    unsavedFaults: new Map(),
+    saveAttemptedAtMs: 0,
+    hasSaveFailed: false,
+  };
+}
