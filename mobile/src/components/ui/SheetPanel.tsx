@@ -1,0 +1,140 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  AccessibilityInfo,
+  Animated,
+  BackHandler,
+  Easing,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
+import { translate } from '@/i18n';
+import { RADIUS, SPACING, useTheme } from '@/theme';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+const OPEN_DURATION_MS = 300;
+const SLIDE_DISTANCE = 120;
+const MAX_WIDTH = 560;
+
+export interface SheetContent {
+  title: string;
+  /** Called by the Close button, a tap outside the sheet, and Android's Back. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function SheetPanel({ title, onClose, children }: SheetContent): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useIsMotionReduced();
+  const [progress] = useState(() => new Animated.Value(0));
+  const [openedAtMs] = useState(Date.now);
+
+  useEffect(() => {
+    const animation = Animated.timing(progress, {
+      toValue: 1,
+      duration: OPEN_DURATION_MS,
+      easing: Easing.out(Easing.exp),
+      useNativeDriver: false,
+    });
+    animation.start();
+    return () => animation.stop();
+  }, [progress]);
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+
+  function handleScrimPress(): void {
+    // The second tap of a double tap on the control that opened the sheet lands on the scrim.
+    if (Math.abs(Date.now() - openedAtMs) >= OPEN_DURATION_MS) onClose();
+  }
+
+  const translateY = progress.interpolate({
+    inputRange: [0, 1],
+    outputRange: [isMotionReduced ? 0 : SLIDE_DISTANCE, 0],
+  });
+
+  return (
+    <Animated.View
+      style={[
+        StyleSheet.absoluteFill,
+        styles.scrim,
+        {
+          opacity: progress,
+          backgroundColor: colors.scrim,
+          paddingTop: insets.top + SPACING.md,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
+    >
+      <Pressable
+        aria-hidden
+        focusable={false}
+        onPress={handleScrimPress}
+        style={StyleSheet.absoluteFill}
+      />
+      <Animated.View
+        role="dialog"
+        onAccessibilityEscape={onClose}
+        style={[styles.panel, { backgroundColor: colors.surface, transform: [{ translateY }] }]}
+      >
+        <View style={styles.titleRow}>
+          <Text accessibilityRole="header" variant="title">
+            {title}
+          </Text>
+          <IconButton
+            icon="close"
+            label={translate('common.close')}
+            color="textSecondary"
+            onPress={onClose}
+          />
+        </View>
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+        >
+          {children}
+        </ScrollView>
+      </Animated.View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { alignItems: 'center', justifyContent: 'flex-end' },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: MAX_WIDTH,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.xs,
+    paddingLeft: SPACING.gutter,
+    paddingRight: SPACING.sm,
+  },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.gutter },
+});

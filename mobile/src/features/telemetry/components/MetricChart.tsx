@@ -1,0 +1,52 @@
+import type { MetricName } from '@cabsight/contract';
+import type { ReactElement } from 'react';
+
+import { LineChart, Text } from '@/components/ui';
+import { useFormatters } from '@/hooks';
+import { translate } from '@/i18n';
+
+import { getMetricLabel } from '../metricLabels';
+import type { MetricSeries } from '../metricSeriesRepository';
+
+/** Values that the axis always includes, so that a small change does not fill the chart. */
+const AXIS_VALUES: Partial<Record<MetricName, number[]>> = {
+  speedKph: [0],
+  rpm: [0],
+  fuelPct: [0, 100],
+  defPct: [0, 100],
+  engineLoadPct: [0, 100],
+  oilKpa: [0],
+  boostKpa: [0],
+  airBrakeKpa: [0],
+};
+
+interface MetricChartProps {
+  series: MetricSeries;
+  height?: number;
+}
+
+export function MetricChart({ series, height = 112 }: MetricChartProps): ReactElement {
+  const { convertMetric, formatInteger, formatMetric, formatTime } = useFormatters();
+  const { metric, extremes } = series;
+  if (!extremes) return <Text color="textSecondary">{translate('dashboard.chart.empty')}</Text>;
+
+  const start = formatTime(series.fromMs);
+  const end = formatTime(series.toMs);
+  return (
+    <LineChart
+      values={series.values.map((value) => (value === null ? null : convertMetric(metric, value)))}
+      axisValues={AXIS_VALUES[metric]}
+      formatAxisValue={formatInteger}
+      startLabel={start}
+      endLabel={end}
+      height={height}
+      accessibilityLabel={translate('dashboard.chart.summary', {
+        label: getMetricLabel(metric),
+        start,
+        end,
+        lowest: formatMetric(metric, extremes.lowest).value,
+        highest: formatMetric(metric, extremes.highest).spokenText,
+      })}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  dismiss: 'Dismiss',
+  retry: 'Retry',
+  settings: 'Settings',
+  loading: 'Loading…',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  renderError: 'Cabsight could not show this screen',
+  errorAdvice: 'Try again. If it keeps happening, tell your fleet.',
+  noData: 'No data',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  dayAndTime: '%{day}, %{time}',
+  unitNumber: 'Unit %{unitNumber}',
+
+  tabs: {
+    home: 'Home',
+    trip: 'Trip',
+    faults: 'Faults',
+    faultsWithCount: 'Faults, %{count} active',
+    profile: 'Profile',
+  },
+
+  duration: {
+    seconds: '%{seconds}s',
+    minutes: '%{minutes}m',
+    hoursAndMinutes: '%{hours}h %{minutes}m',
+  },
+
+  units: {
+    kph: { symbol: 'km/h', spoken: 'kilometers per hour' },
+    mph: { symbol: 'mph', spoken: 'miles per hour' },
+    km: { symbol: 'km', spoken: 'kilometers' },
+    mi: { symbol: 'mi', spoken: 'miles' },
+    celsius: { symbol: '°C', spoken: 'degrees Celsius' },
+    fahrenheit: { symbol: '°F', spoken: 'degrees Fahrenheit' },
+    kpa: { symbol: 'kPa', spoken: 'kilopascals' },
+    psi: { symbol: 'psi', spoken: 'PSI' },
+    rpm: { symbol: 'rpm', spoken: 'revolutions per minute' },
+    percent: { symbol: '%', spoken: 'percent' },
+    hours: { symbol: 'h', spoken: 'hours' },
+  },
+};

@@ -1,0 +1,64 @@
+import { tz } from '@date-fns/tz';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { startOfDay } from 'date-fns/startOfDay';
+
+import { translate } from '@/i18n';
+import type { LocaleSettings } from '@/services/device/DeviceService';
+
+export interface DateFormatters {
+  /** `1:05 PM` or `13:05` */
+  formatTime: (timestampMs: number) => string;
+  /** `1:05:09` or `13:05:09`. It is for a time within the last minutes, so it has no AM or PM. */
+  formatTimeWithSeconds: (timestampMs: number) => string;
+  /** `Sat, May 2` in the US, `Sat 2 May` elsewhere. */
+  formatDay: (timestampMs: number) => string;
+  /** `Today`, `Yesterday`, or as `formatDay`. */
+  formatRelativeDay: (timestampMs: number, nowMs?: number) => string;
+  /** `Today, 10:12 AM` */
+  formatDayAndTime: (timestampMs: number, nowMs?: number) => string;
+  getStartOfDayMs: (timestampMs: number) => number;
+}
+
+/**
+ * The time zone is explicit because Hermes keeps the old one after the phone changes zone. The
+ * patterns are explicit because its Intl.DateTimeFormat chooses the hour cycle differently on iOS.
+ */
+export function createDateFormatters({
+  regionCode,
+  uses24HourClock,
+  timeZone,
+}: LocaleSettings): DateFormatters {
+  const options = { in: tz(timeZone) };
+  const timePattern = uses24HourClock ? 'HH:mm' : 'h:mm a';
+  const timeWithSecondsPattern = uses24HourClock ? 'HH:mm:ss' : 'h:mm:ss';
+  const dayPattern = regionCode === 'US' ? 'EEE, MMM d' : 'EEE d MMM';
+
+  function formatTime(timestampMs: number): string {
+    return format(timestampMs, timePattern, options);
+  }
+
+  function formatDay(timestampMs: number): string {
+    return format(timestampMs, dayPattern, options);
+  }
+
+  function formatRelativeDay(timestampMs: number, nowMs: number = Date.now()): string {
+    const ageInDays = differenceInCalendarDays(nowMs, timestampMs, options);
+    if (ageInDays === 0) return translate('common.today');
+    if (ageInDays === 1) return translate('common.yesterday');
+    return formatDay(timestampMs);
+  }
+
+  return {
+    formatTime,
+    formatTimeWithSeconds: (timestampMs) => format(timestampMs, timeWithSecondsPattern, options),
+    formatDay,
+    formatRelativeDay,
+    formatDayAndTime: (timestampMs, nowMs) =>
+      translate('common.dayAndTime', {
+        day: formatRelativeDay(timestampMs, nowMs),
+        time: formatTime(timestampMs),
+      }),
+    getStartOfDayMs: (timestampMs) => startOfDay(timestampMs, options).getTime(),
+  };
+}

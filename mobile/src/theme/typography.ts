@@ -1,0 +1,14 @@
+export const FONT_FAMILIES = { regular: 'Inter_400Regular', medium: 'Inter_500Medium' };
+
+export type FontWeight = keyof typeof FONT_FAMILIES;
+
+export const TEXT_STYLES = {
+  display: { fontFamily: FONT_FAMILIES.medium, fontSize: 34, lineHeight: 40 },
+  title: { fontFamily: FONT_FAMILIES.medium, fontSize: 22, lineHeight: 28 },
+  heading: { fontFamily: FONT_FAMILIES.medium, fontSize: 18, lineHeight: 24 },
+  body: { fontFamily: FONT_FAMILIES.regular, fontSize: 16, lineHeight: 22 },
+  label: { fontFamily: FONT_FAMILIES.regular, fontSize: 14, lineHeight: 18 },
+  caption: { fontFamily: FONT_FAMILIES.regular, fontSize: 12, lineHeight: 16 },
+};
+
+export type TextVariant = keyof typeof TEXT_STYLES;

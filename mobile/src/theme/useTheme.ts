@@ -1,0 +1,20 @@
+import { createContext, useContext } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { DARK_COLORS, LIGHT_COLORS, type Colors } from './colors';
+
+export interface Theme {
+  colors: Colors;
+  isDark: boolean;
+}
+
+const LIGHT_THEME: Theme = { colors: LIGHT_COLORS, isDark: false };
+export const DARK_THEME: Theme = { colors: DARK_COLORS, isDark: true };
+
+/** Replaces the phone's theme for a subtree, as the navy header does. */
+export const ThemeOverrideContext = createContext<Theme | null>(null);
+
+export function useTheme(): Theme {
+  const phoneTheme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  return useContext(ThemeOverrideContext) ?? phoneTheme;
+}
