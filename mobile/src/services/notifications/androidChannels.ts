@@ -1,0 +1,47 @@
+import {
+  AndroidAudioContentType,
+  AndroidAudioUsage,
+  AndroidImportance,
+  setNotificationChannelAsync,
+  type NotificationChannelInput,
+} from 'expo-notifications';
+
+import { translate } from '@/i18n';
+
+import type { NotificationChannel } from './NotificationService';
+
+const CRITICAL_VIBRATION_MS = [0, 600, 200, 600, 200, 600];
+
+/**
+ * A channel without `sound` has the phone's default sound. Android fixes a channel's sound and
+ * importance at creation, so a change to either needs a new channel id.
+ */
+const CHANNEL_SETTINGS: Record<NotificationChannel, Omit<NotificationChannelInput, 'name'>> = {
+  criticalFault: {
+    importance: AndroidImportance.HIGH,
+    // Alarm usage sounds on a silenced phone.
+    audioAttributes: {
+      usage: AndroidAudioUsage.ALARM,
+      contentType: AndroidAudioContentType.SONIFICATION,
+    },
+    enableVibrate: true,
+    vibrationPattern: CRITICAL_VIBRATION_MS,
+  },
+  fault: { importance: AndroidImportance.HIGH, enableVibrate: true },
+  silentFault: { importance: AndroidImportance.LOW, sound: null },
+  account: { importance: AndroidImportance.DEFAULT },
+};
+
+/** Creates the channels, or updates their names. */
+export async function createAndroidChannels(): Promise<void> {
+  const channels = Object.keys(CHANNEL_SETTINGS) as NotificationChannel[];
+  await Promise.all(
+    channels.map((channel) =>
+      setNotificationChannelAsync(channel, {
+        ...CHANNEL_SETTINGS[channel],
+        name: translate(`faults.channels.${channel}.name`),
+        description: translate(`faults.channels.${channel}.description`),
+      }),
+    ),
+  );
+}
