@@ -4,10 +4,11 @@ export const faultCodes = {
     'Cabsight has no description for this code, so it cannot tell how serious it is. Go by the lamps and messages on your dash.',
   unrecognizedAdvice: 'Report this code to your fleet',
 
-  // Keyed by FMI. J1939 reserves 22 to 30.
+  // Keyed by FMI. J1939 reserves 22 to 30. Trucks also send FMIs 0, 1 and 15 to 18 for SPNs that are
+  // not measurements, such as a switch, so those sentences say "a related reading".
   failureModes: {
-    0: 'The reading is far above normal.',
-    1: 'The reading is far below normal.',
+    0: 'A related reading is far above normal.',
+    1: 'A related reading is far below normal.',
     2: 'The signal is erratic or does not make sense.',
     3: 'The voltage in its circuit is too high, which often means a wiring fault.',
     4: 'The voltage in its circuit is too low, which often means a wiring fault.',
@@ -20,11 +21,11 @@ export const faultCodes = {
     11: 'The truck could not work out the cause.',
     12: 'An electronic part has failed internally.',
     13: 'It needs to be calibrated or set up.',
-    14: 'The truck’s maker has special instructions for this code.',
-    15: 'The reading is a little above normal.',
-    16: 'The reading is well above normal.',
-    17: 'The reading is a little below normal.',
-    18: 'The reading is well below normal.',
+    14: 'The truck’s maker has special instructions for this code, so check the dash for a message.',
+    15: 'A related reading is a little above normal.',
+    16: 'A related reading is well above normal.',
+    17: 'A related reading is a little below normal.',
+    18: 'A related reading is well below normal.',
     19: 'Another of the truck’s computers is sending bad data for it.',
     20: 'The reading has drifted too high.',
     21: 'The reading has drifted too low.',

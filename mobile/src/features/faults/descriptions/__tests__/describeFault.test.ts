@@ -10,9 +10,9 @@ describe('describeFault', () => {
       severity: 'critical',
       title: 'Oil pressure is very low',
       explanation:
-        'The engine is not getting enough oil. Running it like this can ruin it within minutes.',
+        'The engine is not getting enough oil. Running it like this can ruin it very quickly.',
       advice:
-        'Pull over as soon as it is safe and shut the engine off. It may lose power or shut itself down first. Call your fleet.',
+        'Pull over as soon as it is safe, then shut the engine off. It may lose power or shut itself down first, which makes the steering heavy. Restart only to get out of danger, and call your fleet.',
     });
   });
 
@@ -46,6 +46,27 @@ describe('describeFault', () => {
     );
 
     expect(new Set(explanations).size).toBe(24);
+  });
+
+  it.each([
+    [4096, 0],
+    [4364, 18],
+  ])('appends no FMI sentence to %i/%i, whose explanation it would contradict', (spn, fmi) => {
+    expect(describeFault(spn, fmi).explanation).not.toMatch(/(above|below) normal/);
+  });
+
+  it.each([
+    [3703, 9, 'Regen block switch fault'],
+    [4096, 9, 'DEF gauge may be wrong'],
+  ])('describes the missing message %i/%i as a signal fault', (spn, fmi, expectedTitle) => {
+    expect(describeFault(spn, fmi).title).toBe(expectedTitle);
+  });
+
+  it.each([
+    [3610, 0, 'Exhaust is blocked after the filter'],
+    [4360, 18, 'DEF catalyst is not getting hot enough'],
+  ])('locates %i/%i downstream of the exhaust filter', (spn, fmi, expectedTitle) => {
+    expect(describeFault(spn, fmi).title).toBe(expectedTitle);
   });
 
   it('treats FMI 0 as an exact FMI', () => {

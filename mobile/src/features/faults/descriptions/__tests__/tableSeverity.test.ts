@@ -43,13 +43,16 @@ describe('fault severity', () => {
     [175, 0],
     [190, 0],
     [190, 2],
+    [558, 9],
     [609, 2],
     [612, 2],
     [629, 9],
     [635, 7],
     [641, 9],
+    [974, 2],
     [974, 3],
     [974, 4],
+    [974, 19],
     [1131, 0],
     [1664, 31],
     [3242, 16],
@@ -57,14 +60,18 @@ describe('fault severity', () => {
     [4363, 16],
     [5246, 0],
     [6150, 12],
+    [6713, 13],
   ])('is critical for %i/%i, whose published lamp is red', (spn, fmi) => {
     expect(describeFault(spn, fmi).severity).toBe('critical');
   });
 
   it.each([
     [37, 1],
+    [98, 0],
+    [558, 19],
     [1109, 0],
     [2623, 4],
+    [2630, 0],
     [3251, 0],
     [3719, 0],
   ])('is critical for %i/%i, which can disable the truck', (spn, fmi) => {

@@ -4,31 +4,36 @@ export const MENTION_IN_REPORT = 'Mention it in your next inspection report.';
 
 // Stopping
 export const PULL_OVER = 'Pull over as soon as it is safe.';
-export const STOP_ENGINE =
-  'Pull over as soon as it is safe and shut the engine off. It may lose power or shut itself down first.';
+const SELF_SHUTDOWN =
+  'It may lose power or shut itself down first, which makes the steering heavy.';
+export const STOP_ENGINE = `Pull over as soon as it is safe, then shut the engine off. ${SELF_SHUTDOWN}`;
+export const STOP_ENGINE_CLEAR_OF_GRASS = `Pull over as soon as it is safe, clear of dry grass and fuel pumps, then shut the engine off. ${SELF_SHUTDOWN}`;
+export const NO_RESTART = 'Restart only to get out of danger, and call your fleet.';
+export const IF_FIRE = 'If you see fire, get well clear and call emergency services.';
 export const STOP_BEFORE_STALL =
   'Turn on your hazard lights and pull over as soon as it is safe. The engine may lose power or stop, which makes the steering heavy. Call your fleet.';
 export const STOP_BEFORE_IDLE =
   'Turn on your hazard lights and pull over as soon as it is safe, while you still have speed. The engine may lose power without warning. Call your fleet.';
-export const STOP_FOR_FILTER =
-  'Pull over as soon as it is safe, clear of dry grass, and shut the engine off. It may lose power or shut itself down first. Do not start a regen. Call your fleet.';
-export const STOP_FOR_HOT_EXHAUST =
-  'Pull over as soon as it is safe, clear of dry grass and fuel, and shut the engine off. It may lose power or shut itself down first. Stay away from the exhaust. Call emergency services if you see fire, then your fleet.';
-export const STOP_FOR_AIR =
-  'Pull over as soon as it is safe, braking steadily without pumping the pedal. Set the parking brake and stay parked until both air gauges are back to normal. Call your fleet if the air fell while driving or does not build.';
-export const STOP_FOR_TIRE =
-  'Hold the wheel firmly, ease off and slow down gradually. Pull over as soon as it is safe. Stay away from the tire and call your fleet.';
+export const STOP_FOR_TURBO = `${PULL_OVER} The engine may lose power and engine braking, so do not start down a grade. Call your fleet.`;
+export const STOP_FOR_FILTER = `${STOP_ENGINE_CLEAR_OF_GRASS} Do not start a regen. Call your fleet.`;
+export const STOP_FOR_HOT_EXHAUST = `${STOP_ENGINE_CLEAR_OF_GRASS} ${IF_FIRE} Stay away from the exhaust and call your fleet.`;
+export const IF_AIR_FELL =
+  'If the air fell while driving, stay parked and call your fleet, even if it builds again.';
+export const STOP_FOR_AIR = `Pull over as soon as it is safe, braking steadily without pumping the pedal, then set the parking brake. ${IF_AIR_FELL} If you have just started the engine, wait until both air gauges read normal.`;
+export const STOP_FOR_TIRE = `Hold the wheel firmly and slow down gradually, braking as little as you can. Pull over as soon as it is safe, clear of dry grass. ${IF_FIRE} Stay away from the tire and call your fleet.`;
 export const STOP_FOR_TRANSMISSION =
   'Pull over as soon as it is safe, well clear of traffic, since the truck may not move again.';
 
 // Engine and fuel
 export const POWER_LOSS = 'The engine may lose power.';
+export const SHUTDOWN_RISK =
+  'The engine may lose power, and can shut itself down if this gets worse.';
 export const LOW_POWER_CAUTION =
   'Have it checked today. The engine may lose power, so allow more room to merge and climb.';
 export const DERATE_CAUTION =
-  'Expect to lose power, and allow more room to merge and climb. Follow the advice for any other active fault, and call your fleet at the next safe stop. If the cause is a DEF fault, a restart or refueling can bring on a limit of 5 mph (8 km/h).';
+  'Expect to lose power, so allow more room to merge and climb. Unless another fault says to stop, head for a truck stop or shop, leave the engine running and call your fleet. With a DEF fault, parking, a restart or refueling can bring on a limit of 5 mph (8 km/h).';
 export const STALL_RISK =
-  'Have it checked today. If the engine stumbles or cuts out, turn on your hazard lights and pull over.';
+  'Have it checked today. If the engine stumbles or cuts out, turn on your hazard lights and pull over. The steering turns heavy if it stalls.';
 export const PEDAL_RISK =
   'Have it checked today. The engine may lose power: if it stops following the accelerator, turn on your hazard lights and pull over.';
 export const RESTART_RISK =
@@ -42,15 +47,15 @@ export const TURBO_FAILURE_RISK =
 export const POWER_AND_BRAKING_LOSS =
   'Have it checked today. The engine may lose power and engine braking, so slow down and gear down before downgrades.';
 export const REFUEL_BY_DISTANCE = `Go by the miles since your last fill, and fill up early. ${MENTION_IN_REPORT}`;
-export const FUEL_LEAK_RISK = 'If you smell or see fuel, pull over and call your fleet.';
 export const FUEL_SPRAY_WARNING = 'Never feel for a leak: fuel under pressure can pierce skin.';
+export const FUEL_LEAK_RISK = `If you smell or see fuel, pull over, shut the engine off and call your fleet. ${FUEL_SPRAY_WARNING}`;
+export const CHECK_FOR_DRIPS =
+  'At your next stop, look for drips from beside the truck. Do not crawl under it.';
 
 // Cooling
 export const HOT_COOLANT_WARNING = 'Never open the coolant cap while the engine is hot.';
-export const REDUCE_HEAT =
-  'Ease off, gear down on climbs and turn off the air conditioning. If it does not cool, pull over and call your fleet.';
-export const WATCH_TEMPERATURE =
-  'Watch the coolant temperature, pull over if it climbs past normal, and have it checked today.';
+export const REDUCE_HEAT = `Ease off, gear down on climbs and turn off the air conditioning. If it does not cool, pull over and call your fleet. ${SHUTDOWN_RISK} ${HOT_COOLANT_WARNING}`;
+export const WATCH_TEMPERATURE = `Watch the coolant temperature, pull over if it climbs past normal, and have it checked today. ${HOT_COOLANT_WARNING}`;
 
 // Exhaust
 export const FILTER_CHECK =
@@ -58,17 +63,17 @@ export const FILTER_CHECK =
 export const HOT_EXHAUST_CAUTION = `Ease off, do not start a regen, and park clear of dry grass. Have it checked today, and pull over if you see smoke or the red stop lamp. ${POWER_LOSS}`;
 export const REGEN_SAFETY =
   'The exhaust gets very hot, so park outdoors, clear of people, fuel and dry grass, and stay with the truck.';
-export const PARKED_REGEN = `Do a parked regen at the next safe place, if the dash allows one. ${REGEN_SAFETY}`;
+export const PARKED_REGEN = `Do a parked regen at the next safe place, or call your fleet if the dash does not allow one. ${REGEN_SAFETY}`;
 
-// DEF. Some engines apply the speed limit at the next shutdown, refueling or long idle.
+// DEF and emissions. Some engines apply the speed limit at the next stop, shutdown or refueling.
 export const SPEED_LIMIT_RISK =
   'If it is not fixed, the engine may lose power and be limited to 5 mph (8 km/h).';
-const LIMIT_TRIGGERS = 'On some trucks a restart, refueling or long idling brings on that limit.';
-export const EMISSIONS_REPAIR = `Have it checked today. ${SPEED_LIMIT_RISK}`;
-export const DEF_REPAIR = `Ask your fleet for a repair today, before you park for the night. ${SPEED_LIMIT_RISK} ${LIMIT_TRIGGERS}`;
+export const LIMIT_TRIGGERS =
+  'On some trucks parking, a restart or refueling brings on that limit.';
+export const EMISSIONS_REPAIR = `Ask your fleet for a repair today, before you park for the night. ${SPEED_LIMIT_RISK} ${LIMIT_TRIGGERS}`;
 export const DEF_REFILL = `Go straight to the nearest place that sells DEF, and fill the DEF tank before you refuel. Without it the engine will lose power and can be limited to 5 mph (8 km/h). ${LIMIT_TRIGGERS}`;
 export const DEF_QUALITY = `Add nothing but new DEF, and tell your fleet today where you last filled it. The tank may need draining. ${SPEED_LIMIT_RISK} ${LIMIT_TRIGGERS}`;
-export const INDUCEMENT_CAUTION = `Stop briefly somewhere safe, leave the engine running and call your fleet about the nearest shop. Add DEF if it is low. The engine will lose power and can be limited to 5 mph (8 km/h). ${LIMIT_TRIGGERS}`;
+export const INDUCEMENT_CAUTION = `Head for the nearest truck stop or shop, where the truck could stay. Leave the engine running, add DEF if it is low and call your fleet. The engine will lose power and can be limited to 5 mph (8 km/h). ${LIMIT_TRIGGERS}`;
 
 // Brakes and tires
 export const ABS_CAUTION =
@@ -93,8 +98,7 @@ export const SHIFTING_CAUTION =
   'Have it checked today. If it stops shifting, pull over well clear of traffic, since it may not go back into gear.';
 export const REDUCE_CLUTCH_SLIP =
   'Start in a low gear, avoid creeping, and hold the truck on hills with the brakes.';
-export const AXLE_CHECK =
-  'Look for oil leaks at the axle at your next stop, and have it checked today. Pull over if you hear grinding or smell burning.';
+export const AXLE_CHECK = `${CHECK_FOR_DRIPS} Have it checked today, and pull over if you hear grinding or smell burning.`;
 
 // Electrical and cab
 export const CONTROLLER_CAUTION = `Have it checked today. ${IF_ABS_LAMP} Pull over if the red stop lamp comes on, or if the truck starts to lose power or stops shifting.`;

@@ -3,6 +3,7 @@ import {
   LOW_POWER_CAUTION,
   MENTION_IN_REPORT,
   POWER_LOSS,
+  SHUTDOWN_RISK,
   STALL_RISK,
   STOP_ENGINE,
 } from '../advice';
@@ -31,7 +32,7 @@ export const INTAKE_AIR_FAULTS: readonly FaultTableEntry[] = [
     severity: 'warning',
     title: 'Intake air is running hot',
     explanation: 'The air going into the engine is not being cooled enough.',
-    advice: `Ease off, and open the winter front or clear the grille at the next safe stop. Have it checked today. ${POWER_LOSS}`,
+    advice: `Ease off, and open the winter front or clear the grille at the next safe stop. Have it checked today. ${SHUTDOWN_RISK}`,
   },
   {
     spns: [105, 1131, 1636],
@@ -50,6 +51,15 @@ export const INTAKE_AIR_FAULTS: readonly FaultTableEntry[] = [
     explanation:
       'The cooler in front of the radiator is not cooling the turbo’s air as expected, or its sensor is faulty.',
     advice: `Ease off on climbs, clear the grille at your next stop and have it checked today. ${POWER_LOSS}`,
+  },
+  {
+    spns: [52, 2630],
+    fmis: [0],
+    severity: 'critical',
+    title: 'Intake air cooler is far too hot',
+    explanation:
+      'The air leaving the cooler is hot enough to damage the engine. The fan may have failed, or the grille may be blocked.',
+    advice: `${STOP_ENGINE} Look for anything covering the grille, and call your fleet.`,
   },
   {
     spns: [2631],

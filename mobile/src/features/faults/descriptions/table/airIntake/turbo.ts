@@ -3,7 +3,7 @@ import {
   LOW_POWER_CAUTION,
   POWER_AND_BRAKING_LOSS,
   POWER_LOSS,
-  PULL_OVER,
+  STOP_FOR_TURBO,
   TURBO_FAILURE_RISK,
 } from '../advice';
 
@@ -65,7 +65,7 @@ export const TURBO_FAULTS: readonly FaultTableEntry[] = [
     severity: 'critical',
     title: 'Engine has lost control of the turbo',
     explanation: 'The unit that adjusts the turbo has failed or stopped answering.',
-    advice: `${PULL_OVER} The engine may lose power and engine braking, so do not start down a grade. Call your fleet.`,
+    advice: STOP_FOR_TURBO,
   },
   {
     spns: [641, 2795],
@@ -83,6 +83,15 @@ export const TURBO_FAULTS: readonly FaultTableEntry[] = [
     title: 'Turbo software problem',
     explanation: 'The engine cannot confirm that the turbo’s control unit has the right software.',
     advice: POWER_AND_BRAKING_LOSS,
+  },
+  {
+    spns: [6713],
+    fmis: [13],
+    severity: 'critical',
+    title: 'Turbo software does not match',
+    explanation:
+      'The turbo’s control unit is not set up for this engine, so the engine cannot control it properly.',
+    advice: STOP_FOR_TURBO,
   },
   {
     spns: [1188],

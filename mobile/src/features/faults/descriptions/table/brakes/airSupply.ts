@@ -88,7 +88,7 @@ export const AIR_SUPPLY_FAULTS: readonly FaultTableEntry[] = [
     title: 'Brake application gauge may be wrong',
     explanation: 'There is a problem with the reading of how much air you apply with the pedal.',
     advice:
-      'Try the brakes gently at low speed, and have it checked today. Do not drive on if they feel weak or drag.',
+      'At the next safe place, try the brakes gently at walking speed. Do not drive on if they feel weak or drag. Have it checked today.',
   },
   {
     spns: [1090],

@@ -37,7 +37,7 @@ export const CONTROLS_FAULTS: readonly FaultTableEntry[] = [
     title: 'Parking brake may not work properly',
     explanation: 'The part that sets and releases the parking brake has a problem.',
     advice:
-      'Stop on level ground at the next safe place and test the parking brake. If it slips or drags, chock the wheels and call your fleet.',
+      'Stop on level ground at the next safe place and test the parking brake. If it slips, stay in the seat with your foot on the brake until someone chocks the wheels. If it slips or drags, call your fleet before you drive on.',
   },
   {
     spns: [1072, 1073, 1112],
@@ -82,6 +82,16 @@ export const CONTROLS_FAULTS: readonly FaultTableEntry[] = [
     explanation: 'A brake’s lining is wearing thin, or the sensor that measures it is faulty.',
     advice:
       'Leave extra room, and have the brakes checked today. Do not drive on if they grind, pull or feel weak.',
+  },
+  {
+    spns: [1099, 1100, 1101, 1102, 1103, 1104],
+    fmis: [1],
+    severity: 'warning',
+    title: 'A brake lining is worn out',
+    explanation:
+      'One brake has almost no lining left, so the truck may pull or take longer to stop.',
+    advice:
+      'Leave extra room and stop at the next safe place, before any long downgrade. Call your fleet before you drive on.',
   },
   {
     spns: [3785, 3786, 3787, 3788, 3789, 3790, 3805, 3806],

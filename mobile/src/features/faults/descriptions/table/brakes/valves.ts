@@ -88,7 +88,7 @@ export const VALVES_FAULTS: readonly FaultTableEntry[] = [
     title: 'Trailer brake control valve fault',
     explanation:
       'The valve that lets the truck brake the trailer electronically has a problem, so stability control may be off.',
-    advice: `Try the trailer brakes gently at low speed, and do not drive on if they feel weak or drag. ${STABILITY_CAUTION}`,
+    advice: `At the next safe place, try the trailer brakes gently at walking speed. Do not drive on if they feel weak or drag. ${STABILITY_CAUTION}`,
   },
   {
     spns: [1042, 1792],

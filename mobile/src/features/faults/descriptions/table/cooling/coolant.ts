@@ -2,8 +2,8 @@ import type { FaultTableEntry } from '../../faultDescription';
 import {
   HOT_COOLANT_WARNING,
   MENTION_IN_REPORT,
-  POWER_LOSS,
   REDUCE_HEAT,
+  SHUTDOWN_RISK,
   STOP_ENGINE,
   WATCH_TEMPERATURE,
 } from '../advice';
@@ -24,7 +24,7 @@ export const COOLANT_FAULTS: readonly FaultTableEntry[] = [
     severity: 'critical',
     title: 'Engine is overheating',
     explanation: 'The coolant is far too hot. Driving on can crack or seize the engine.',
-    advice: `${STOP_ENGINE} ${HOT_COOLANT_WARNING} Call your fleet.`,
+    advice: `${STOP_ENGINE} ${HOT_COOLANT_WARNING} Stay clear of steam and call your fleet.`,
   },
   {
     spns: [110],
@@ -32,7 +32,7 @@ export const COOLANT_FAULTS: readonly FaultTableEntry[] = [
     severity: 'warning',
     title: 'Engine is running hot',
     explanation: 'The coolant is well above its normal temperature and close to overheating.',
-    advice: `${REDUCE_HEAT} ${POWER_LOSS} ${HOT_COOLANT_WARNING}`,
+    advice: REDUCE_HEAT,
   },
   {
     spns: [110],
@@ -41,7 +41,7 @@ export const COOLANT_FAULTS: readonly FaultTableEntry[] = [
     title: 'Engine is starting to run hot',
     explanation:
       'The coolant is above its normal temperature, often on a long climb or with a blocked grille.',
-    advice: `${REDUCE_HEAT} ${POWER_LOSS} ${HOT_COOLANT_WARNING}`,
+    advice: REDUCE_HEAT,
   },
   {
     spns: [110],
@@ -76,7 +76,7 @@ export const COOLANT_FAULTS: readonly FaultTableEntry[] = [
     title: 'Coolant is low',
     explanation:
       'The coolant is well below its normal level. If it drops further, the engine can overheat or shut itself down.',
-    advice: `Stop at the next safe place and look for a leak. ${HOT_COOLANT_WARNING} Top it up once it is cold. ${POWER_LOSS}`,
+    advice: `Stop at the next safe place, and call your fleet before you drive on if you see a leak or steam. ${HOT_COOLANT_WARNING} Top it up once it is cold. ${SHUTDOWN_RISK}`,
   },
   {
     spns: [111, 6303],
@@ -126,6 +126,6 @@ export const COOLANT_FAULTS: readonly FaultTableEntry[] = [
     severity: 'warning',
     title: 'Coolant pressure is not normal',
     explanation: 'The cooling system may have a leak, a blockage or a bad cap.',
-    advice: `${WATCH_TEMPERATURE} ${POWER_LOSS} ${HOT_COOLANT_WARNING}`,
+    advice: `${WATCH_TEMPERATURE} ${SHUTDOWN_RISK}`,
   },
 ];

@@ -1,5 +1,5 @@
 import type { FaultTableEntry } from '../../faultDescription';
-import { HOT_COOLANT_WARNING, WATCH_TEMPERATURE } from '../advice';
+import { WATCH_TEMPERATURE } from '../advice';
 
 export const FAN_AND_PUMP_FAULTS: readonly FaultTableEntry[] = [
   {
@@ -42,6 +42,6 @@ export const FAN_AND_PUMP_FAULTS: readonly FaultTableEntry[] = [
     severity: 'warning',
     title: 'Water pump fault',
     explanation: 'There is a problem with the pump that moves coolant through the engine.',
-    advice: `${WATCH_TEMPERATURE} ${HOT_COOLANT_WARNING}`,
+    advice: WATCH_TEMPERATURE,
   },
 ];

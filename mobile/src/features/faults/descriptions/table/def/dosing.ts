@@ -1,5 +1,5 @@
 import type { FaultTableEntry } from '../../faultDescription';
-import { DEF_REPAIR } from '../advice';
+import { EMISSIONS_REPAIR } from '../advice';
 
 export const DOSING_FAULTS: readonly FaultTableEntry[] = [
   {
@@ -8,7 +8,7 @@ export const DOSING_FAULTS: readonly FaultTableEntry[] = [
     severity: 'warning',
     title: 'DEF computer fault',
     explanation: 'The unit that runs the DEF pump and injector has a problem.',
-    advice: DEF_REPAIR,
+    advice: EMISSIONS_REPAIR,
   },
   {
     spns: [3361],
@@ -16,7 +16,7 @@ export const DOSING_FAULTS: readonly FaultTableEntry[] = [
     severity: 'warning',
     title: 'DEF dosing unit fault',
     explanation: 'The unit that meters DEF into the exhaust is not working properly.',
-    advice: DEF_REPAIR,
+    advice: EMISSIONS_REPAIR,
   },
   {
     spns: [5394],
@@ -24,7 +24,7 @@ export const DOSING_FAULTS: readonly FaultTableEntry[] = [
     severity: 'warning',
     title: 'DEF injector fault',
     explanation: 'The valve that sprays DEF into the exhaust is faulty or blocked by dried DEF.',
-    advice: DEF_REPAIR,
+    advice: EMISSIONS_REPAIR,
   },
   {
     spns: [4337],
@@ -32,7 +32,7 @@ export const DOSING_FAULTS: readonly FaultTableEntry[] = [
     severity: 'warning',
     title: 'DEF injector temperature problem',
     explanation: 'The valve that sprays DEF is too hot or too cold, or its sensor is faulty.',
-    advice: DEF_REPAIR,
+    advice: EMISSIONS_REPAIR,
   },
   {
     spns: [3362, 5392],
@@ -41,7 +41,7 @@ export const DOSING_FAULTS: readonly FaultTableEntry[] = [
     title: 'DEF pump cannot draw fluid',
     explanation:
       'DEF is not reaching the pump. The tank may be low, or a line may be blocked, frozen or leaking.',
-    advice: `Check the DEF level at your next stop. ${DEF_REPAIR}`,
+    advice: `Check the DEF level at your next stop. ${EMISSIONS_REPAIR}`,
   },
   {
     spns: [4334],
@@ -50,7 +50,7 @@ export const DOSING_FAULTS: readonly FaultTableEntry[] = [
     title: 'DEF pressure problem',
     explanation:
       'DEF is not reaching its injector at the right pressure. A clogged filter or a leak is a common cause.',
-    advice: `Look for white crust around the DEF lines at your next stop. ${DEF_REPAIR}`,
+    advice: `Look for white crust around the DEF lines at your next stop. ${EMISSIONS_REPAIR}`,
   },
   {
     spns: [4374, 4375, 5485, 7107],
@@ -58,7 +58,7 @@ export const DOSING_FAULTS: readonly FaultTableEntry[] = [
     severity: 'warning',
     title: 'DEF pump fault',
     explanation: 'The pump that sends DEF to the exhaust is not working properly.',
-    advice: DEF_REPAIR,
+    advice: EMISSIONS_REPAIR,
   },
   {
     spns: [4376],
@@ -67,7 +67,7 @@ export const DOSING_FAULTS: readonly FaultTableEntry[] = [
     title: 'DEF return valve fault',
     explanation:
       'The valve that drains DEF back to the tank has a problem, so fluid could freeze in the lines.',
-    advice: DEF_REPAIR,
+    advice: EMISSIONS_REPAIR,
   },
   {
     spns: [4335, 4336],
@@ -75,7 +75,7 @@ export const DOSING_FAULTS: readonly FaultTableEntry[] = [
     severity: 'warning',
     title: 'DEF air supply fault',
     explanation: 'The air that helps spray DEF into the exhaust is not flowing properly.',
-    advice: DEF_REPAIR,
+    advice: EMISSIONS_REPAIR,
   },
   {
     spns: [3826, 3828, 4093, 4331, 4339, 5839],
@@ -84,7 +84,7 @@ export const DOSING_FAULTS: readonly FaultTableEntry[] = [
     title: 'Truck is using the wrong amount of DEF',
     explanation:
       'The truck cannot get its DEF spray right. The injector may be partly blocked, or the fluid may be poor.',
-    advice: DEF_REPAIR,
+    advice: EMISSIONS_REPAIR,
   },
   {
     spns: [4095, 5840],
@@ -92,6 +92,6 @@ export const DOSING_FAULTS: readonly FaultTableEntry[] = [
     severity: 'warning',
     title: 'DEF spray has stopped',
     explanation: 'The truck is no longer spraying DEF into the exhaust.',
-    advice: DEF_REPAIR,
+    advice: EMISSIONS_REPAIR,
   },
 ];

@@ -1,5 +1,5 @@
 import type { FaultTableEntry } from '../../faultDescription';
-import { DEF_REPAIR } from '../advice';
+import { EMISSIONS_REPAIR } from '../advice';
 
 export const HEATERS_FAULTS: readonly FaultTableEntry[] = [
   {
@@ -9,7 +9,7 @@ export const HEATERS_FAULTS: readonly FaultTableEntry[] = [
     title: 'DEF tank heater fault',
     explanation:
       'The heater that thaws the DEF tank is not working properly, so the fluid may freeze or overheat.',
-    advice: DEF_REPAIR,
+    advice: EMISSIONS_REPAIR,
   },
   {
     spns: [4340, 4342, 4344, 4346, 4354, 4355, 4356, 4357, 5488],
@@ -18,7 +18,7 @@ export const HEATERS_FAULTS: readonly FaultTableEntry[] = [
     title: 'DEF line heater fault',
     explanation:
       'A heater on one of the DEF lines has a problem, so the line can freeze in cold weather.',
-    advice: DEF_REPAIR,
+    advice: EMISSIONS_REPAIR,
   },
   {
     spns: [5491, 7069],
@@ -27,7 +27,7 @@ export const HEATERS_FAULTS: readonly FaultTableEntry[] = [
     title: 'DEF line heater relay fault',
     explanation:
       'The relay that powers the DEF line heaters has a problem, so the lines can freeze in cold weather.',
-    advice: DEF_REPAIR,
+    advice: EMISSIONS_REPAIR,
   },
   {
     spns: [5745, 5746, 5798, 6327],
@@ -36,7 +36,7 @@ export const HEATERS_FAULTS: readonly FaultTableEntry[] = [
     title: 'DEF dosing heater fault',
     explanation:
       'A heater for the parts that pump and spray DEF has a problem, so they can freeze in cold weather.',
-    advice: DEF_REPAIR,
+    advice: EMISSIONS_REPAIR,
   },
   {
     spns: [6802],
@@ -44,6 +44,6 @@ export const HEATERS_FAULTS: readonly FaultTableEntry[] = [
     severity: 'warning',
     title: 'DEF system is frozen',
     explanation: 'The DEF has not thawed as it should, so the truck cannot spray it.',
-    advice: `Never add anything to the DEF or heat it with a flame. ${DEF_REPAIR}`,
+    advice: `Never add anything to the DEF or heat it with a flame. ${EMISSIONS_REPAIR}`,
   },
 ];

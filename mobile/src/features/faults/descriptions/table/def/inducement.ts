@@ -1,5 +1,5 @@
 import type { FaultTableEntry } from '../../faultDescription';
-import { DEF_REPAIR, INDUCEMENT_CAUTION } from '../advice';
+import { EMISSIONS_REPAIR, INDUCEMENT_CAUTION } from '../advice';
 
 export const INDUCEMENT_FAULTS: readonly FaultTableEntry[] = [
   {
@@ -7,7 +7,7 @@ export const INDUCEMENT_FAULTS: readonly FaultTableEntry[] = [
     fmis: null,
     severity: 'warning',
     title: 'Emissions fault may limit your speed',
-    explanation: 'A DEF or exhaust fault has started the steps that end in a speed limit.',
+    explanation: 'A DEF or exhaust fault may have started the steps that end in a speed limit.',
     advice: INDUCEMENT_CAUTION,
   },
   {
@@ -36,24 +36,24 @@ export const INDUCEMENT_FAULTS: readonly FaultTableEntry[] = [
     explanation:
       'A DEF or exhaust fault has reached its last stage. The truck usually needs a repair or a tow.',
     advice:
-      'Turn on your hazard lights and get to a safe place off the road now. The engine will lose power and be held to idle or 5 mph (8 km/h). Leave it running and call your fleet, because a restart can lock in the limit.',
+      'Turn on your hazard lights and get to a safe place out of traffic while you still have speed. The engine will lose power and be held to idle or 5 mph (8 km/h). A restart can lock in the limit, so leave it running unless another fault says otherwise. Call your fleet.',
   },
   {
     spns: [4364],
-    fmis: null,
+    fmis: [1, 17, 18, 31],
     severity: 'warning',
     title: 'DEF is not cleaning the exhaust',
     explanation:
       'Too much pollution is reaching the tailpipe. Poor DEF, a blocked injector or a bad sensor can cause this.',
-    advice: DEF_REPAIR,
+    advice: EMISSIONS_REPAIR,
   },
   {
-    spns: [4332, 4349, 4792],
+    spns: [4332, 4349, 4364, 4792],
     fmis: null,
     severity: 'warning',
     title: 'DEF system is not working properly',
     explanation: 'The system that cleans the exhaust with DEF failed one of the engine’s checks.',
-    advice: DEF_REPAIR,
+    advice: EMISSIONS_REPAIR,
   },
   {
     spns: [4794],
@@ -61,7 +61,7 @@ export const INDUCEMENT_FAULTS: readonly FaultTableEntry[] = [
     severity: 'warning',
     title: 'DEF catalyst is not detected',
     explanation: 'The catalyst that works with the DEF is acting as if it were broken or missing.',
-    advice: DEF_REPAIR,
+    advice: EMISSIONS_REPAIR,
   },
   {
     spns: [5842],
@@ -69,6 +69,6 @@ export const INDUCEMENT_FAULTS: readonly FaultTableEntry[] = [
     severity: 'warning',
     title: 'DEF system cannot check itself',
     explanation: 'A sensor or circuit that watches the DEF system is faulty or unplugged.',
-    advice: DEF_REPAIR,
+    advice: EMISSIONS_REPAIR,
   },
 ];

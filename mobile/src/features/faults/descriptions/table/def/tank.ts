@@ -1,15 +1,21 @@
 import type { FaultTableEntry } from '../../faultDescription';
-import { DEF_QUALITY, DEF_REFILL, DEF_REPAIR, SPEED_LIMIT_RISK } from '../advice';
+import {
+  DEF_QUALITY,
+  DEF_REFILL,
+  EMISSIONS_REPAIR,
+  LIMIT_TRIGGERS,
+  SPEED_LIMIT_RISK,
+} from '../advice';
 
 export const TANK_FAULTS: readonly FaultTableEntry[] = [
   {
-    spns: [1761, 3517, 3532],
+    spns: [1761, 3517, 3532, 4096],
     fmis: null,
     severity: 'warning',
     title: 'DEF gauge may be wrong',
     explanation:
       'The truck cannot tell how much DEF it has, and may act as if the tank were empty.',
-    advice: `Keep the DEF tank topped up. ${DEF_REPAIR}`,
+    advice: `Keep the DEF tank topped up. ${EMISSIONS_REPAIR}`,
   },
   {
     spns: [1761, 3517],
@@ -17,8 +23,7 @@ export const TANK_FAULTS: readonly FaultTableEntry[] = [
     severity: 'warning',
     title: 'DEF is getting low',
     explanation: 'The DEF tank is down to its reserve.',
-    advice:
-      'Fill the DEF tank at your next chance. If it runs out, the engine will lose power and can be limited to 5 mph (8 km/h).',
+    advice: `Fill the DEF tank at your next chance. If it runs out, the engine will lose power and can be limited to 5 mph (8 km/h). ${LIMIT_TRIGGERS}`,
   },
   {
     spns: [1761, 3517],
@@ -38,7 +43,7 @@ export const TANK_FAULTS: readonly FaultTableEntry[] = [
   },
   {
     spns: [4096],
-    fmis: null,
+    fmis: [0, 1, 14, 15, 16, 17, 18, 31],
     severity: 'warning',
     title: 'Truck reports an empty DEF tank',
     explanation:
@@ -51,7 +56,7 @@ export const TANK_FAULTS: readonly FaultTableEntry[] = [
     severity: 'warning',
     title: 'Low DEF warning',
     explanation: 'The low DEF lamp is on, or there is a problem with its signal.',
-    advice: `Fill the DEF tank at your next chance, and tell your fleet today if this stays on. ${SPEED_LIMIT_RISK}`,
+    advice: `Fill the DEF tank at your next chance, and tell your fleet today if this stays on. ${SPEED_LIMIT_RISK} ${LIMIT_TRIGGERS}`,
   },
   {
     spns: [3364, 3516, 3521],
@@ -59,7 +64,7 @@ export const TANK_FAULTS: readonly FaultTableEntry[] = [
     severity: 'warning',
     title: 'DEF quality cannot be confirmed',
     explanation: 'The sensor that checks the DEF has a problem or does not recognize the fluid.',
-    advice: DEF_REPAIR,
+    advice: EMISSIONS_REPAIR,
   },
   {
     spns: [3364, 3516, 3521],
@@ -84,6 +89,6 @@ export const TANK_FAULTS: readonly FaultTableEntry[] = [
     severity: 'warning',
     title: 'DEF temperature problem',
     explanation: 'The DEF is too hot or too cold, or the sensor that measures it is faulty.',
-    advice: DEF_REPAIR,
+    advice: EMISSIONS_REPAIR,
   },
 ];

@@ -3,8 +3,8 @@ import {
   ABS_CAUTION,
   CHECK_TIRES_DAILY,
   CONTROLLER_CAUTION,
-  DEF_REPAIR,
   DRIVER_ASSIST_CAUTION,
+  EMISSIONS_REPAIR,
   ENGINE_BRAKE_CAUTION,
   MENTION_IN_REPORT,
   PEDAL_RISK,
@@ -148,6 +148,6 @@ export const NETWORK_FAULTS: readonly FaultTableEntry[] = [
     title: 'Lost contact with the exhaust computer',
     explanation:
       'The engine is not hearing properly from the computer that runs the exhaust filter and DEF.',
-    advice: DEF_REPAIR,
+    advice: EMISSIONS_REPAIR,
   },
 ];

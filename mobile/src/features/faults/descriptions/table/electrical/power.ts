@@ -27,7 +27,7 @@ export const POWER_FAULTS: readonly FaultTableEntry[] = [
     explanation:
       'The voltage is much too low or too high. Lights, ABS and shifting can fail, and the engine can stall.',
     advice:
-      'Look at the voltage gauge. If it stays out of range with the engine running, stop at the next safe place and call your fleet.',
+      'Look at the voltage gauge. If it stays out of range with the engine running, stop at the next safe place where the truck can stay, since it may not restart. Call your fleet.',
   },
   {
     spns: [158, 168, 444],
@@ -62,7 +62,7 @@ export const POWER_FAULTS: readonly FaultTableEntry[] = [
     title: 'Batteries are not charging',
     explanation:
       'The alternator or its belt has failed. The lights and engine will quit when the batteries run down, and a broken belt can overheat the engine.',
-    advice: `${PULL_OVER} Choose a spot where the truck can stay, since it may not restart. Call your fleet.`,
+    advice: `${PULL_OVER} Choose a spot where the truck can stay, since it may not restart. Once parked, shut the engine off if its temperature climbs. Call your fleet.`,
   },
   {
     spns: [167],

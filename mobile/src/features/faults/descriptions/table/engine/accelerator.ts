@@ -1,5 +1,5 @@
 import type { FaultTableEntry } from '../../faultDescription';
-import { MENTION_IN_REPORT, PEDAL_RISK, PULL_OVER, STOP_BEFORE_IDLE } from '../advice';
+import { MENTION_IN_REPORT, PEDAL_RISK, STOP_BEFORE_IDLE } from '../advice';
 
 export const ACCELERATOR_FAULTS: readonly FaultTableEntry[] = [
   {
@@ -54,6 +54,15 @@ export const ACCELERATOR_FAULTS: readonly FaultTableEntry[] = [
     advice: PEDAL_RISK,
   },
   {
+    spns: [558],
+    fmis: [9, 19],
+    severity: 'critical',
+    title: 'Accelerator idle signal is lost',
+    explanation:
+      'The engine is not being told whether your foot is on the pedal, and may drop to idle.',
+    advice: STOP_BEFORE_IDLE,
+  },
+  {
     spns: [559],
     fmis: null,
     severity: 'info',
@@ -71,11 +80,11 @@ export const ACCELERATOR_FAULTS: readonly FaultTableEntry[] = [
   },
   {
     spns: [974],
-    fmis: [3, 4],
+    fmis: [2, 3, 4, 19],
     severity: 'critical',
-    title: 'Remote throttle wiring has failed',
+    title: 'Remote throttle has failed',
     explanation:
-      'The throttle control outside the cab has a wiring fault. The engine may not hold the speed that you ask for.',
-    advice: `${PULL_OVER} Turn off the remote throttle and any equipment that it runs, and call your fleet.`,
+      'The throttle control outside the cab has a wiring or signal fault. The engine may drop to idle.',
+    advice: `${STOP_BEFORE_IDLE} Turn off the remote throttle and any equipment that it runs.`,
   },
 ];

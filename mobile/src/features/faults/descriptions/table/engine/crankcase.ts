@@ -1,5 +1,5 @@
 import type { FaultTableEntry } from '../../faultDescription';
-import { POWER_LOSS, STOP_ENGINE } from '../advice';
+import { SHUTDOWN_RISK, STOP_ENGINE } from '../advice';
 
 export const CRANKCASE_FAULTS: readonly FaultTableEntry[] = [
   {
@@ -26,7 +26,7 @@ export const CRANKCASE_FAULTS: readonly FaultTableEntry[] = [
     severity: 'warning',
     title: 'Pressure inside the engine is high',
     explanation: 'The crankcase is not venting well. Its breather may be clogged or iced up.',
-    advice: `Avoid hard pulls and have it checked today. Pull over if you see heavy smoke or the oil pressure drops. ${POWER_LOSS}`,
+    advice: `Avoid hard pulls and have it checked today. Pull over if you see heavy smoke or the oil pressure drops. ${SHUTDOWN_RISK}`,
   },
   {
     spns: [22, 101, 153],

@@ -3,7 +3,7 @@ import {
   CHECK_OIL,
   HOT_COOLANT_WARNING,
   MENTION_IN_REPORT,
-  POWER_LOSS,
+  NO_RESTART,
   REDUCE_HEAT,
   STOP_ENGINE,
 } from '../advice';
@@ -24,7 +24,7 @@ export const OIL_CONDITION_FAULTS: readonly FaultTableEntry[] = [
     severity: 'critical',
     title: 'Oil level is very low',
     explanation: 'There is too little oil to protect the engine. It may be leaking.',
-    advice: `${STOP_ENGINE} Look for a leak and call your fleet before you restart it.`,
+    advice: `${STOP_ENGINE} ${NO_RESTART}`,
   },
   {
     spns: [98],
@@ -36,7 +36,16 @@ export const OIL_CONDITION_FAULTS: readonly FaultTableEntry[] = [
   },
   {
     spns: [98],
-    fmis: [0, 15, 16],
+    fmis: [0],
+    severity: 'critical',
+    title: 'Oil level is far too high',
+    explanation:
+      'The engine is badly overfilled, or fuel or coolant is getting into the oil. That can ruin it or make it race out of control.',
+    advice: `${STOP_ENGINE} ${NO_RESTART}`,
+  },
+  {
+    spns: [98],
+    fmis: [15, 16],
     severity: 'warning',
     title: 'Oil level is too high',
     explanation: 'The engine was overfilled, or fuel or coolant is getting into the oil.',
@@ -73,7 +82,7 @@ export const OIL_CONDITION_FAULTS: readonly FaultTableEntry[] = [
     title: 'Engine oil is running hot',
     explanation:
       'The oil is hotter than it should be, often on a long climb or when the level is low.',
-    advice: `${REDUCE_HEAT} ${POWER_LOSS}`,
+    advice: REDUCE_HEAT,
   },
   {
     spns: [175],

@@ -1,5 +1,5 @@
 import type { FaultTableEntry } from '../../faultDescription';
-import { CHECK_OIL, POWER_LOSS, STOP_ENGINE } from '../advice';
+import { CHECK_OIL, NO_RESTART, POWER_LOSS, SHUTDOWN_RISK, STOP_ENGINE } from '../advice';
 
 export const OIL_PRESSURE_FAULTS: readonly FaultTableEntry[] = [
   {
@@ -17,8 +17,8 @@ export const OIL_PRESSURE_FAULTS: readonly FaultTableEntry[] = [
     severity: 'critical',
     title: 'Oil pressure is very low',
     explanation:
-      'The engine is not getting enough oil. Running it like this can ruin it within minutes.',
-    advice: `${STOP_ENGINE} Call your fleet.`,
+      'The engine is not getting enough oil. Running it like this can ruin it very quickly.',
+    advice: `${STOP_ENGINE} ${NO_RESTART}`,
   },
   {
     spns: [100],
@@ -26,8 +26,8 @@ export const OIL_PRESSURE_FAULTS: readonly FaultTableEntry[] = [
     severity: 'critical',
     title: 'Oil pressure alarm',
     explanation:
-      'The engine has raised an alarm about its oil pressure. Running without enough oil can ruin it within minutes.',
-    advice: `${STOP_ENGINE} Call your fleet before you restart it.`,
+      'The engine has raised an alarm about its oil pressure. Running without enough oil can ruin it very quickly.',
+    advice: `${STOP_ENGINE} ${NO_RESTART}`,
   },
   {
     spns: [100],
@@ -36,7 +36,7 @@ export const OIL_PRESSURE_FAULTS: readonly FaultTableEntry[] = [
     title: 'Oil pressure is low',
     explanation:
       'Oil pressure is well below normal. The oil may be low, leaking or thinned by fuel.',
-    advice: `${CHECK_OIL} Call your fleet before you drive on. ${POWER_LOSS}`,
+    advice: `${CHECK_OIL} Call your fleet before you drive on. ${SHUTDOWN_RISK}`,
   },
   {
     spns: [100],
@@ -44,7 +44,7 @@ export const OIL_PRESSURE_FAULTS: readonly FaultTableEntry[] = [
     severity: 'warning',
     title: 'Oil pressure is a little low',
     explanation: 'Oil pressure has dipped below normal, often because the oil level is low.',
-    advice: `${CHECK_OIL} Pull over sooner if the pressure keeps falling. ${POWER_LOSS}`,
+    advice: `${CHECK_OIL} Pull over sooner if the pressure keeps falling. ${SHUTDOWN_RISK}`,
   },
   {
     spns: [100],
@@ -81,7 +81,7 @@ export const OIL_PRESSURE_FAULTS: readonly FaultTableEntry[] = [
     title: 'Oil filter is badly clogged',
     explanation:
       'Oil can barely get through the filter, so the engine may be getting dirty oil or too little.',
-    advice: `${STOP_ENGINE} Call your fleet.`,
+    advice: `${STOP_ENGINE} ${NO_RESTART}`,
   },
   {
     spns: [1208],
@@ -108,7 +108,7 @@ export const OIL_PRESSURE_FAULTS: readonly FaultTableEntry[] = [
     title: 'Oil supply is failing',
     explanation:
       'Oil pressure is very low in part of the engine. That can do serious damage quickly.',
-    advice: `${STOP_ENGINE} Call your fleet.`,
+    advice: `${STOP_ENGINE} ${NO_RESTART}`,
   },
   {
     spns: [4812],

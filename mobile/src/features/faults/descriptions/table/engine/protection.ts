@@ -3,6 +3,7 @@ import {
   DERATE_CAUTION,
   LOW_POWER_CAUTION,
   MENTION_IN_REPORT,
+  NO_RESTART,
   STALL_RISK,
   STOP_BEFORE_STALL,
 } from '../advice';
@@ -49,8 +50,7 @@ export const PROTECTION_FAULTS: readonly FaultTableEntry[] = [
     severity: 'critical',
     title: 'Engine shut itself down',
     explanation: 'The engine stopped to protect itself from a serious fault.',
-    advice:
-      'If you are moving, turn on your hazard lights and steer firmly to a safe place, braking steadily. Restart only to get out of danger. Call your fleet.',
+    advice: `If you are moving, turn on your hazard lights and steer to a safe place, braking steadily. The steering will be heavy. ${NO_RESTART}`,
   },
   {
     spns: [1632, 1787],
@@ -92,6 +92,6 @@ export const PROTECTION_FAULTS: readonly FaultTableEntry[] = [
     title: 'Possible engine fire',
     explanation: 'The engine’s fire detector has raised an alarm or failed.',
     advice:
-      'Pull over as soon as it is safe, shut the engine off and get well clear. If there is smoke or flame, leave the hood closed and call emergency services. Then call your fleet.',
+      'Pull over as soon as it is safe, clear of dry grass, buildings and fuel pumps, then shut the engine off and get well clear. If there is smoke or flame, leave the hood closed and call emergency services. Then call your fleet.',
   },
 ];

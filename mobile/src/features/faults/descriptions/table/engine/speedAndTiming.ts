@@ -26,7 +26,7 @@ export const SPEED_AND_TIMING_FAULTS: readonly FaultTableEntry[] = [
     title: 'Engine is over-revving',
     explanation:
       'The engine is turning fast enough to damage itself, usually from too low a gear going downhill.',
-    advice: `Come off the accelerator, slow down with steady braking and do not downshift. ${PULL_OVER} If the engine races by itself, shut it off once stopped and get clear. Call your fleet.`,
+    advice: `Come off the accelerator and slow down with steady braking. Downhill, stay in gear and do not downshift. ${PULL_OVER} If the engine races by itself on level ground, select neutral, stop, shut it off and get clear. Call your fleet.`,
   },
   {
     spns: [190],
@@ -62,7 +62,7 @@ export const SPEED_AND_TIMING_FAULTS: readonly FaultTableEntry[] = [
     title: 'Engine position sensor fault',
     explanation:
       'A sensor that the engine uses to time its fuel has a problem. It may run roughly or be hard to start.',
-    advice: `${RESTART_RISK} ${POWER_LOSS}`,
+    advice: `${RESTART_RISK} The engine may lose power or stall, which makes the steering heavy.`,
   },
   {
     spns: [637],

@@ -5,6 +5,7 @@ import {
   PARKED_REGEN,
   POWER_LOSS,
   REGEN_SAFETY,
+  SHUTDOWN_RISK,
   STOP_FOR_FILTER,
 } from '../advice';
 
@@ -19,11 +20,19 @@ export const FILTER_FAULTS: readonly FaultTableEntry[] = [
     advice: FILTER_CHECK,
   },
   {
-    spns: [81, 3251, 3609, 3610],
+    spns: [81, 3251, 3609],
     fmis: [0],
     severity: 'critical',
     title: 'Exhaust filter is badly clogged',
     explanation: 'Exhaust can barely get through. Driving on can damage the filter and the engine.',
+    advice: STOP_FOR_FILTER,
+  },
+  {
+    spns: [3610],
+    fmis: [0],
+    severity: 'critical',
+    title: 'Exhaust is blocked after the filter',
+    explanation: 'Exhaust can barely get out. The DEF catalyst or the tailpipe may be blocked.',
     advice: STOP_FOR_FILTER,
   },
   {
@@ -32,7 +41,7 @@ export const FILTER_FAULTS: readonly FaultTableEntry[] = [
     severity: 'warning',
     title: 'Exhaust filter is clogging',
     explanation: 'Soot is building up in the filter faster than it burns off. A regen cleans it.',
-    advice: `${PARKED_REGEN} ${POWER_LOSS}`,
+    advice: `${PARKED_REGEN} ${SHUTDOWN_RISK}`,
   },
   {
     spns: [3701, 3719],
@@ -58,7 +67,7 @@ export const FILTER_FAULTS: readonly FaultTableEntry[] = [
     title: 'Exhaust filter needs a regen now',
     explanation:
       'The filter is nearly full of soot. If it fills up, the truck will need a shop or a tow.',
-    advice: `${PARKED_REGEN} ${POWER_LOSS}`,
+    advice: `${PARKED_REGEN} ${SHUTDOWN_RISK}`,
   },
   {
     spns: [3701, 3719],

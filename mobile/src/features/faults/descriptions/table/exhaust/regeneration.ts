@@ -15,7 +15,7 @@ export const REGENERATION_FAULTS: readonly FaultTableEntry[] = [
     severity: 'warning',
     title: 'Regen did not finish',
     explanation: 'The exhaust filter’s cleaning cycle ended before the soot was gone.',
-    advice: `${PARKED_REGEN} Call your fleet if it fails again. ${POWER_LOSS}`,
+    advice: `${PARKED_REGEN} If it fails again, it needs a shop today. ${POWER_LOSS}`,
   },
   {
     spns: [5397],
@@ -28,7 +28,7 @@ export const REGENERATION_FAULTS: readonly FaultTableEntry[] = [
   },
   {
     spns: [3703, 6918],
-    fmis: null,
+    fmis: [14, 31],
     severity: 'warning',
     title: 'Regen is blocked by the dash switch',
     explanation:
@@ -37,13 +37,14 @@ export const REGENERATION_FAULTS: readonly FaultTableEntry[] = [
       'Release the switch once you are outdoors and clear of people, fuel and dry grass. If regens stay blocked, the engine may lose power.',
   },
   {
-    spns: [3695],
+    spns: [3695, 3703, 6918],
     fmis: null,
     severity: 'warning',
     title: 'Regen block switch fault',
     explanation:
       'The truck cannot read the switch that blocks regens. One may start when you do not want it, or not at all.',
-    advice: 'Keep the exhaust clear of people, fuel and dry grass, and have it checked today.',
+    advice:
+      'Keep the exhaust clear of people, fuel and dry grass, and have it checked today. If regens stay blocked, the engine may lose power.',
   },
   {
     spns: [3696],

@@ -6,13 +6,13 @@ import {
   STOP_FOR_HOT_EXHAUST,
 } from '../advice';
 
-const EXHAUST_TEMPERATURE_SPNS = [
-  173, 1180, 1184, 3241, 3242, 3245, 3246, 3249, 3250, 4360, 4363, 4765, 4766, 5862,
-];
+const EXHAUST_GAS_SPNS = [173, 1180, 1184, 3241, 3245, 3249];
+const FILTER_SPNS = [3242, 3246, 3250, 4765, 4766];
+const CATALYST_SPNS = [4360, 4363, 5862];
 
 export const TEMPERATURE_FAULTS: readonly FaultTableEntry[] = [
   {
-    spns: [173, 1180, 1184, 3241, 3245, 3249],
+    spns: EXHAUST_GAS_SPNS,
     fmis: null,
     severity: 'warning',
     title: 'Exhaust temperature may read wrong',
@@ -21,7 +21,7 @@ export const TEMPERATURE_FAULTS: readonly FaultTableEntry[] = [
     advice: EMISSIONS_REPAIR,
   },
   {
-    spns: [3242, 3246, 3250, 4765, 4766],
+    spns: FILTER_SPNS,
     fmis: null,
     severity: 'warning',
     title: 'Exhaust filter heat sensor fault',
@@ -30,7 +30,7 @@ export const TEMPERATURE_FAULTS: readonly FaultTableEntry[] = [
     advice: EMISSIONS_REPAIR,
   },
   {
-    spns: [4360, 4363, 5862],
+    spns: CATALYST_SPNS,
     fmis: null,
     severity: 'warning',
     title: 'Exhaust catalyst heat sensor fault',
@@ -39,7 +39,7 @@ export const TEMPERATURE_FAULTS: readonly FaultTableEntry[] = [
     advice: EMISSIONS_REPAIR,
   },
   {
-    spns: [173, 1180, 1184, 3241, 3245, 3249],
+    spns: EXHAUST_GAS_SPNS,
     fmis: [16],
     severity: 'warning',
     title: 'Exhaust is running too hot',
@@ -48,7 +48,7 @@ export const TEMPERATURE_FAULTS: readonly FaultTableEntry[] = [
     advice: HOT_EXHAUST_CAUTION,
   },
   {
-    spns: [173, 1180, 1184, 3241, 3245, 3249],
+    spns: EXHAUST_GAS_SPNS,
     fmis: [0],
     severity: 'critical',
     title: 'Exhaust is dangerously hot',
@@ -57,7 +57,7 @@ export const TEMPERATURE_FAULTS: readonly FaultTableEntry[] = [
   },
   // At the filter and the catalyst, Cummins engines also light the red stop lamp for FMI 16.
   {
-    spns: [3242, 3246, 3250, 4765, 4766],
+    spns: FILTER_SPNS,
     fmis: [0, 16],
     severity: 'critical',
     title: 'Exhaust filter is dangerously hot',
@@ -66,7 +66,7 @@ export const TEMPERATURE_FAULTS: readonly FaultTableEntry[] = [
     advice: STOP_FOR_HOT_EXHAUST,
   },
   {
-    spns: [4360, 4363, 5862],
+    spns: CATALYST_SPNS,
     fmis: [0, 16],
     severity: 'critical',
     title: 'Exhaust catalyst is dangerously hot',
@@ -75,7 +75,7 @@ export const TEMPERATURE_FAULTS: readonly FaultTableEntry[] = [
     advice: STOP_FOR_HOT_EXHAUST,
   },
   {
-    spns: EXHAUST_TEMPERATURE_SPNS,
+    spns: [...EXHAUST_GAS_SPNS, ...FILTER_SPNS, ...CATALYST_SPNS],
     fmis: [14, 15, 31],
     severity: 'warning',
     title: 'Exhaust may be running too hot',
@@ -84,12 +84,20 @@ export const TEMPERATURE_FAULTS: readonly FaultTableEntry[] = [
     advice: HOT_EXHAUST_CAUTION,
   },
   {
-    spns: EXHAUST_TEMPERATURE_SPNS,
+    spns: [...EXHAUST_GAS_SPNS, ...FILTER_SPNS],
     fmis: [1, 17, 18],
     severity: 'warning',
     title: 'Exhaust is not getting hot enough',
     explanation: 'The exhaust is too cool to burn the soot out of its filter.',
     advice: FILTER_CHECK,
+  },
+  {
+    spns: CATALYST_SPNS,
+    fmis: [1, 17, 18],
+    severity: 'warning',
+    title: 'DEF catalyst is not getting hot enough',
+    explanation: 'The catalyst is too cool for the DEF to clean the exhaust.',
+    advice: `Avoid long idling. ${EMISSIONS_REPAIR}`,
   },
   {
     spns: [5742, 5743, 6882],

@@ -2,11 +2,13 @@ import type { FaultTableEntry } from '../../faultDescription';
 import {
   FUEL_LEAK_RISK,
   FUEL_SPRAY_WARNING,
+  IF_FIRE,
   POWER_LOSS,
   RESTART_RISK,
   STALL_RISK,
   STOP_BEFORE_STALL,
   STOP_ENGINE,
+  STOP_ENGINE_CLEAR_OF_GRASS,
 } from '../advice';
 
 export const INJECTION_PRESSURE_FAULTS: readonly FaultTableEntry[] = [
@@ -118,7 +120,7 @@ export const INJECTION_PRESSURE_FAULTS: readonly FaultTableEntry[] = [
     severity: 'warning',
     title: 'Fuel leak detector fault',
     explanation: 'The engine may not be able to warn you of a fuel leak.',
-    advice: `Look under the truck for fuel at your next stop, and have it checked today. ${FUEL_LEAK_RISK}`,
+    advice: `Have it checked today. ${FUEL_LEAK_RISK}`,
   },
   {
     spns: [1239],
@@ -127,6 +129,6 @@ export const INJECTION_PRESSURE_FAULTS: readonly FaultTableEntry[] = [
     title: 'Possible fuel leak',
     explanation:
       'The engine seems to be losing fuel from its high-pressure system. Fuel on a hot engine can catch fire.',
-    advice: `${STOP_ENGINE} ${FUEL_SPRAY_WARNING} Do not smoke, and call your fleet.`,
+    advice: `${STOP_ENGINE_CLEAR_OF_GRASS} ${IF_FIRE} ${FUEL_SPRAY_WARNING} Do not smoke. Call your fleet.`,
   },
 ];

@@ -72,8 +72,9 @@ export const CLUTCH_FAULTS: readonly FaultTableEntry[] = [
     spns: [522],
     fmis: null,
     severity: 'warning',
-    title: 'Clutch is slipping',
-    explanation: 'The clutch is not gripping fully, which heats and wears it.',
+    title: 'Clutch may be slipping',
+    explanation:
+      'The clutch is not gripping fully, which heats and wears it, or the reading is faulty.',
     advice: `${REDUCE_CLUTCH_SLIP} Have it checked today.`,
   },
   {

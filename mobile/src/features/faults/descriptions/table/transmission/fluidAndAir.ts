@@ -1,7 +1,10 @@
 import type { FaultTableEntry } from '../../faultDescription';
 import {
   AXLE_CHECK,
+  CHECK_FOR_DRIPS,
   ENGINE_BRAKE_CAUTION,
+  IF_AIR_FELL,
+  IF_FIRE,
   MENTION_IN_REPORT,
   PULL_OVER,
   SHIFTING_CAUTION,
@@ -58,7 +61,7 @@ export const FLUID_AND_AIR_FAULTS: readonly FaultTableEntry[] = [
     title: 'Transmission oil pressure problem',
     explanation:
       'The oil pressure in the transmission is not what it should be, or its sensor is faulty.',
-    advice: `Look under the truck for a leak at your next stop. ${SHIFTING_CAUTION}`,
+    advice: `${CHECK_FOR_DRIPS} ${SHIFTING_CAUTION}`,
   },
   {
     spns: [123, 127],
@@ -74,7 +77,7 @@ export const FLUID_AND_AIR_FAULTS: readonly FaultTableEntry[] = [
     severity: 'warning',
     title: 'Transmission oil level problem',
     explanation: 'The oil in the transmission is too low or too high, or its sensor is faulty.',
-    advice: `Look under the truck for a leak at your next stop. ${SHIFTING_CAUTION}`,
+    advice: `${CHECK_FOR_DRIPS} ${SHIFTING_CAUTION}`,
   },
   {
     spns: [124],
@@ -127,8 +130,7 @@ export const FLUID_AND_AIR_FAULTS: readonly FaultTableEntry[] = [
     title: 'Too little air to shift gears',
     explanation:
       'The transmission may stick in gear or in neutral. The same leak could be draining your brakes.',
-    advice:
-      'If you are parked, stay there until the air builds. If you are moving, pull over as soon as it is safe, well clear of traffic. Call your fleet if it does not clear.',
+    advice: `If you are moving, pull over as soon as it is safe, well clear of traffic. ${IF_AIR_FELL} If you have just started the engine, wait for the air to build.`,
   },
   {
     spns: [75],
@@ -162,7 +164,6 @@ export const FLUID_AND_AIR_FAULTS: readonly FaultTableEntry[] = [
     title: 'An axle is overheating',
     explanation:
       'The axle may be low on oil or have a failing bearing. It can seize or catch fire.',
-    advice:
-      'Pull over as soon as it is safe, clear of dry grass. Do not touch the axle or open its plugs. Call your fleet.',
+    advice: `Pull over as soon as it is safe, clear of dry grass. Do not touch the axle or open its plugs. ${IF_FIRE} Call your fleet.`,
   },
 ];
