@@ -12,6 +12,8 @@ export class FakeGatewayTransport implements TruckGateway {
   /** The `gatewayId` of each connection attempt. */
   readonly attemptedGatewayIds: string[] = [];
   settingsOpenCount = 0;
+  /** Whether an attempt waits for an unpowered gateway, as a real one does, or fails at once. */
+  holdsAttempts = false;
   private isPowered = true;
 
   get isConnected(): boolean {
@@ -29,13 +31,14 @@ export class FakeGatewayTransport implements TruckGateway {
   openConnection(gatewayId: string, listener: (event: GatewayEvent) => void): Unsubscribe {
     this.attemptedGatewayIds.push(gatewayId);
     const unsubscribe = this.events.subscribe(listener);
-    listener(this.isPowered ? { type: 'opened' } : { type: 'closed', reason: 'notFound' });
+    if (this.isPowered) listener({ type: 'opened' });
+    else if (!this.holdsAttempts) listener({ type: 'closed', reason: 'notFound' });
     return unsubscribe;
   }
 
   setPowered(isPowered: boolean): void {
     this.isPowered = isPowered;
-    if (!isPowered) this.events.emit({ type: 'closed', reason: 'dropped' });
+    this.events.emit(isPowered ? { type: 'opened' } : { type: 'closed', reason: 'dropped' });
   }
 
   /** Sends one notification. */

@@ -1,30 +1,67 @@
-import { createAction, createSlice } from '@reduxjs/toolkit';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { truckReleased } from '@/features/assignment/assignmentSlice';
+import type { BluetoothState } from '@/services/gateway/TruckGateway';
 
 import type { Frame } from './frame';
+import { getConnectionState, INITIAL_LINK_STATE, type ConnectionState } from './linkState';
 
-export interface ConnectionState {
-  status: 'connected' | 'reconnecting' | 'disconnected';
-  attempt: number;
-  lastDataAt: number | null;
+interface LinkSliceState {
+  connection: ConnectionState;
+  bluetoothState: BluetoothState;
+  isBackgroundServiceRunning: boolean;
 }
 
-const initialState: ConnectionState = { status: 'disconnected', attempt: 0, lastDataAt: null };
+const initialState: LinkSliceState = {
+  connection: getConnectionState(INITIAL_LINK_STATE),
+  bluetoothState: 'unknown',
+  isBackgroundServiceRunning: false,
+};
 
 export const frameReceived = createAction<Frame>('link/frameReceived');
 
 /** The status became `connected`. The first frame follows. */
 export const linkConnected = createAction('link/connected');
 
-/** Skips the rest of the wait before the next connection attempt. */
+/** Skips the rest of the wait before the next attempt, or replaces a silent connection. */
 export const linkRetryRequested = createAction('link/retryRequested');
+
+export const bluetoothSettingsRequested = createAction('link/bluetoothSettingsRequested');
 
 export const linkSlice = createSlice({
   name: 'link',
   initialState,
-  reducers: {},
+  reducers: {
+    connectionChanged(state, action: PayloadAction<ConnectionState>) {
+      state.connection = action.payload;
+    },
+    bluetoothStateChanged(state, action: PayloadAction<BluetoothState>) {
+      state.bluetoothState = action.payload;
+    },
+    backgroundServiceStarted(state) {
+      state.isBackgroundServiceRunning = true;
+    },
+  },
+  extraReducers(builder) {
+    builder.addCase(truckReleased, (state) => {
+      state.connection = initialState.connection;
+      state.bluetoothState = initialState.bluetoothState;
+    });
+  },
   selectors: {
-    selectConnectionStatus: (state) => state.status,
+    selectConnection: (state) => state.connection,
+    selectConnectionStatus: (state) => state.connection.status,
+    selectBluetoothState: (state) => state.bluetoothState,
+    selectIsBackgroundServiceRunning: (state) => state.isBackgroundServiceRunning,
   },
 });
 
-export const { selectConnectionStatus } = linkSlice.selectors;
+export const { connectionChanged, bluetoothStateChanged, backgroundServiceStarted } =
+  linkSlice.actions;
+
+export const {
+  selectConnection,
+  selectConnectionStatus,
+  selectBluetoothState,
+  selectIsBackgroundServiceRunning,
+} = linkSlice.selectors;

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, KeyValueList, Text } from '@/components/ui';
+import { selectAssignedTruck } from '@/features/assignment/assignmentSlice';
+import { useAppDispatch, useAppSelector, useFormatters, useVisibleSelector } from '@/hooks';
+import { translate } from '@/i18n';
+import { SPACING } from '@/theme';
+
+import { selectBluetoothProblem, selectLinkDiagnosis } from '../linkSelectors';
+import { linkRetryRequested, selectConnection } from '../linkSlice';
+import { useBluetoothAction } from './useBluetoothAction';
+
+/** What is wrong with the link, what to try, and the facts that the fleet's support asks for. */
+export function ConnectionDetails(): ReactElement {
+  const dispatch = useAppDispatch();
+  const { formatDateTime } = useFormatters();
+  const truck = useAppSelector(selectAssignedTruck);
+  const { status, lastDataAt, isConnecting } = useVisibleSelector(selectConnection);
+  const diagnosis = useVisibleSelector(selectLinkDiagnosis);
+  const bluetoothProblem = useVisibleSelector(selectBluetoothProblem);
+  const bluetoothAction = useBluetoothAction(bluetoothProblem);
+
+  function formatLastData(): string {
+    if (status === 'connected') return translate('link.sheet.justNow');
+    return lastDataAt === null ? translate('link.noData') : formatDateTime(lastDataAt);
+  }
+
+  return (
+    <>
+      <View style={styles.diagnosis}>
+        <Text variant="heading">{translate(`link.diagnosis.${diagnosis}.title`)}</Text>
+        <Text color="textSecondary">{translate(`link.diagnosis.${diagnosis}.advice`)}</Text>
+      </View>
+      <KeyValueList
+        rows={[
+          { label: translate('link.sheet.status'), value: translate(`link.status.${status}`) },
+          { label: translate('link.sheet.gateway'), value: truck?.gatewayId ?? '' },
+          { label: translate('link.sheet.lastData'), value: formatLastData() },
+        ]}
+      />
+      {bluetoothAction && <Button {...bluetoothAction} />}
+      {status !== 'connected' && !bluetoothProblem && (
+        <Button
+          label={translate('link.actions.retry')}
+          isLoading={isConnecting}
+          onPress={() => dispatch(linkRetryRequested())}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  diagnosis: { gap: SPACING.xs },
+});

@@ -1,0 +1,24 @@
+import { appSettingsRequested } from '@/features/device/deviceSlice';
+import { permissionSetupOpened } from '@/features/permissions/permissionsSlice';
+import { useAppDispatch } from '@/hooks';
+import { translate } from '@/i18n';
+
+import type { BluetoothProblem } from '../linkSelectors';
+import { bluetoothSettingsRequested } from '../linkSlice';
+
+const ACTIONS = {
+  notAsked: { labelKey: 'link.actions.setUp', createAction: permissionSetupOpened },
+  denied: { labelKey: 'link.actions.settings', createAction: appSettingsRequested },
+  off: { labelKey: 'link.actions.settings', createAction: bluetoothSettingsRequested },
+} as const;
+
+/** Returns the button that lets the driver fix `problem`, if there is one. */
+export function useBluetoothAction(
+  problem: BluetoothProblem | null,
+): { label: string; onPress: () => void } | undefined {
+  const dispatch = useAppDispatch();
+  if (problem === null || problem === 'unsupported') return undefined;
+
+  const { labelKey, createAction } = ACTIONS[problem];
+  return { label: translate(labelKey), onPress: () => dispatch(createAction()) };
+}

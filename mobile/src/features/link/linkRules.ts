@@ -1,0 +1,147 @@
+import type { CloseReason, ConnectMode } from '@/services/gateway/TruckGateway';
+
+import type { Frame } from './frame';
+import {
+  getPhaseDeadlineMs,
+  getStatusAt,
+  hasFrameTimedOut,
+  MIN_RETRY_DELAY_MS,
+} from './linkDeadlines';
+import { hasConnection, type LinkState } from './linkState';
+
+/** Android silently throttles an app that starts more than 5 scans in 30 s. */
+const ATTEMPTS_PER_SCAN = 4;
+
+export interface LinkConditions {
+  isBluetoothReady: boolean;
+  areTimersSuspended: boolean;
+}
+
+export type LinkEvent =
+  | { type: 'conditionsRead'; conditions: LinkConditions }
+  | { type: 'opened' }
+  | { type: 'closed'; reason: CloseReason }
+  | { type: 'frame'; frame: Frame }
+  /** A frame with another gateway's id. */
+  | { type: 'foreignFrame' }
+  | { type: 'foregrounded' }
+  | { type: 'retryRequested' }
+  | { type: 'tick' };
+
+export function getConnectMode(state: LinkState): ConnectMode {
+  if (state.areTimersSuspended) return 'pending';
+  return state.attemptCount % ATTEMPTS_PER_SCAN === 0 ? 'scan' : 'direct';
+}
+
+function startAttempt(state: LinkState, nowMs: number): LinkState {
+  return {
+    ...state,
+    phase: 'connecting',
+    phaseStartedAtMs: nowMs,
+    attemptId: state.attemptId + 1,
+    attemptCount: state.attemptCount + 1,
+  };
+}
+
+function failAttempt(state: LinkState, problem: CloseReason, nowMs: number): LinkState {
+  const failedState = { ...state, problem, failureCount: state.failureCount + 1 };
+  // Repeating an attempt that fails instantly would be a busy loop. The shortest delay is safe,
+  // since iOS runs the app for about 10 s after each Bluetooth event.
+  const hasFailedInstantly =
+    state.phase === 'connecting' && nowMs - state.phaseStartedAtMs < MIN_RETRY_DELAY_MS;
+  if (state.areTimersSuspended && !hasFailedInstantly) return startAttempt(failedState, nowMs);
+  return { ...failedState, phase: 'waiting', phaseStartedAtMs: nowMs };
+}
+
+function applyConditions(
+  previous: LinkState,
+  conditions: LinkConditions,
+  nowMs: number,
+): LinkState {
+  const state = { ...previous, areTimersSuspended: conditions.areTimersSuspended };
+  if (!conditions.isBluetoothReady) {
+    return {
+      ...state,
+      status: 'disconnected',
+      phase: 'unavailable',
+      attemptCount: 0,
+      failureCount: 0,
+      problem: null,
+    };
+  }
+  if (state.phase === 'unavailable') {
+    return startAttempt({ ...state, status: 'reconnecting', silentSinceMs: nowMs }, nowMs);
+  }
+  const isSuspending = state.areTimersSuspended && !previous.areTimersSuspended;
+  return isSuspending && state.phase !== 'open' ? startAttempt(state, nowMs) : state;
+}
+
+function applyFrame(state: LinkState, nowMs: number): LinkState {
+  return {
+    ...state,
+    status: 'connected',
+    silentSinceMs: nowMs,
+    lastFrameAtMs: nowMs,
+    phase: 'open',
+    phaseStartedAtMs: nowMs,
+    attemptCount: 0,
+    failureCount: 0,
+    problem: null,
+  };
+}
+
+function canRetry(state: LinkState, nowMs: number): boolean {
+  const isSilent = state.phase === 'open' && hasFrameTimedOut(state.phaseStartedAtMs, nowMs);
+  return isSilent || state.phase === 'waiting';
+}
+
+function applyEvent(state: LinkState, event: LinkEvent, nowMs: number): LinkState {
+  switch (event.type) {
+    case 'tick':
+      return state;
+    case 'frame':
+      return hasConnection(state) ? applyFrame(state, nowMs) : state;
+    case 'foreignFrame':
+      return { ...state, problem: 'wrongGateway' };
+    case 'conditionsRead':
+      return applyConditions(state, event.conditions, nowMs);
+    case 'opened':
+      if (state.phase !== 'connecting') return state;
+      return { ...state, phase: 'open', phaseStartedAtMs: nowMs, problem: null };
+    case 'closed':
+      return hasConnection(state) ? failAttempt(state, event.reason, nowMs) : state;
+    case 'foregrounded':
+      // An open connection stays: the app also returns to the foreground after a pairing prompt.
+      return state.phase === 'waiting' ? startAttempt(state, nowMs) : state;
+    case 'retryRequested':
+      return canRetry(state, nowMs) ? startAttempt(state, nowMs) : state;
+  }
+}
+
+/** Moves start times out of the future, so that a clock set back does not postpone a deadline. */
+function clampStartTimes(state: LinkState, nowMs: number): LinkState {
+  if (state.silentSinceMs <= nowMs && state.phaseStartedAtMs <= nowMs) return state;
+  return {
+    ...state,
+    silentSinceMs: Math.min(state.silentSinceMs, nowMs),
+    phaseStartedAtMs: Math.min(state.phaseStartedAtMs, nowMs),
+  };
+}
+
+function applyStatusDeadline(state: LinkState, nowMs: number): LinkState {
+  const status = getStatusAt(state, nowMs);
+  return status === state.status ? state : { ...state, status };
+}
+
+function applyPhaseDeadline(state: LinkState, nowMs: number): LinkState {
+  if (nowMs < getPhaseDeadlineMs(state)) return state;
+  if (state.phase === 'connecting') return failAttempt(state, 'notFound', nowMs);
+  // A silent connection has already outlasted the longest retry delay.
+  return startAttempt(state, nowMs);
+}
+
+/** The phase deadline comes last, so a frame that ends a long suspension keeps its connection. */
+export function applyLinkEvent(state: LinkState, event: LinkEvent, nowMs: number): LinkState {
+  const currentState = applyStatusDeadline(clampStartTimes(state, nowMs), nowMs);
+  return applyPhaseDeadline(applyEvent(currentState, event, nowMs), nowMs);
+}

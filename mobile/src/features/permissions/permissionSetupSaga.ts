@@ -1,0 +1,42 @@
+import { put, select, take, takeLeading, type SagaGenerator } from 'typed-redux-saga';
+
+import type { RootState } from '@/app/rootReducer';
+import type { SessionContext } from '@/app/sagaContext';
+import type { Services } from '@/app/Services';
+import { profileApplied, selectAssignedTruck } from '@/features/assignment/assignmentSlice';
+import { appForegrounded, selectIsForeground } from '@/features/device/deviceSlice';
+
+import { requestPermission } from './permissionsSaga';
+import {
+  permissionSetupAccepted,
+  permissionSetupClosed,
+  permissionSetupOpened,
+  permissionsRead,
+  selectPermissions,
+} from './permissionsSlice';
+import { getUnaskedPermissions } from './setupPermissions';
+
+function selectNeedsSetup(state: RootState): boolean {
+  const hasTruck = selectAssignedTruck(state) !== null;
+  return hasTruck && getUnaskedPermissions(selectPermissions(state)).length > 0;
+}
+
+function* requestUnaskedPermissions(services: Services): SagaGenerator<void> {
+  const names = getUnaskedPermissions(yield* select(selectPermissions));
+  // Bluetooth comes last: granting it starts the link, whose pairing prompt would cover the others.
+  for (const name of names.reverse()) {
+    if (!(yield* select(selectIsForeground))) yield* take(appForegrounded.type);
+    yield* requestPermission(services, name);
+  }
+  yield* put(permissionSetupClosed());
+}
+
+/** Explains and requests the permissions once a truck is assigned, before the driver sets off. */
+export function* runPermissionSetup({ services }: SessionContext): SagaGenerator<void> {
+  yield* takeLeading(permissionSetupAccepted.type, requestUnaskedPermissions, services);
+
+  while (!(yield* select(selectNeedsSetup))) {
+    yield* take([profileApplied.type, permissionsRead.type]);
+  }
+  yield* put(permissionSetupOpened());
+}
