@@ -19,13 +19,19 @@ function formatQueueIds(entries: BatchEntry[]): string {
   return JSON.stringify(entries.map((entry) => entry.queueId));
 }
 
-async function unblockPoints(transaction: SqlExecutor, tripId: string): Promise<void> {
-  // A point's entityId is `<tripId>:<seq>`, and ';' is the character after ':'.
-  await transaction.runStatement(
-    `UPDATE sync_queue INDEXED BY sync_queue_by_entity_id SET state = 'pending'
-     WHERE entityId BETWEEN ? AND ? AND state = 'blocked'`,
-    [`${tripId}:`, `${tripId};`],
-  );
+/** Resolves to the number of points that were waiting for one of the `accepted` trips. */
+async function unblockPoints(transaction: SqlExecutor, accepted: BatchEntry[]): Promise<number> {
+  let pointCount = 0;
+  for (const { item } of accepted) {
+    if (item.entity !== 'trip') continue;
+    // A point's entityId is `<tripId>:<seq>`, and ';' is the character after ':'.
+    pointCount += await transaction.runStatement(
+      `UPDATE sync_queue INDEXED BY sync_queue_by_entity_id SET state = 'pending'
+       WHERE entityId BETWEEN ? AND ? AND state = 'blocked'`,
+      [`${item.id}:`, `${item.id};`],
+    );
+  }
+  return pointCount;
 }
 
 async function removeAccepted(transaction: SqlExecutor, entries: BatchEntry[]): Promise<void> {
@@ -43,9 +49,6 @@ async function removeAccepted(transaction: SqlExecutor, entries: BatchEntry[]): 
     'DELETE FROM sync_queue WHERE id IN (SELECT value FROM json_each(?))',
     [formatQueueIds(entries)],
   );
-  for (const { item } of entries) {
-    if (item.entity === 'trip') await unblockPoints(transaction, item.id);
-  }
 }
 
 async function markFailed(
@@ -98,7 +101,7 @@ export async function applyBatchResponse(
   batch: BatchEntry[],
   response: SyncBatchResponse,
   nowMs: number,
-): Promise<void> {
+): Promise<{ acceptedCount: number; unblockedCount: number }> {
   const acceptedIds = new Set(response.accepted);
   const rejectionsById = new Map(response.rejected.map((rejection) => [rejection.id, rejection]));
   const accepted: BatchEntry[] = [];
@@ -112,4 +115,6 @@ export async function applyBatchResponse(
   }
   await removeAccepted(transaction, accepted);
   if (unanswered.length > 0) await deferUnanswered(transaction, unanswered, nowMs);
+  const unblockedCount = await unblockPoints(transaction, accepted);
+  return { acceptedCount: accepted.length, unblockedCount };
 }

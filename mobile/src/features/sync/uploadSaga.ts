@@ -55,16 +55,18 @@ function* sendBatch(
   const response = yield* call(() => api.uploadBatch(batch.map((entry) => entry.item)));
 
   const nowMs = Date.now();
-  const counts = yield* call(() =>
+  const { acceptedCount, unblockedCount, counts } = yield* call(() =>
     database.runTransaction(async (transaction) => {
-      await applyBatchResponse(transaction, batch, response, nowMs);
+      const result = await applyBatchResponse(transaction, batch, response, nowMs);
       await setSyncStatus(transaction, { lastSyncAtMs: nowMs, backoff: null });
-      return getQueueCounts(transaction);
+      return { ...result, counts: await getQueueCounts(transaction) };
     }),
   );
 
-  const acceptedCount = response.accepted.length;
-  const hasMore = batch.length === MAX_BATCH_SIZE || acceptedCount >= MAX_DEFERRED_PER_BATCH;
+  const hasMore =
+    batch.length === MAX_BATCH_SIZE ||
+    acceptedCount >= MAX_DEFERRED_PER_BATCH ||
+    unblockedCount > 0;
   yield* put(batchUploaded({ counts, acceptedCount, hasMore, nowMs }));
   return hasMore;
 }
