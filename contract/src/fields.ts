@@ -9,7 +9,7 @@ export function createTextSchema(maxLength: number): z.ZodString {
     .trim()
     .min(1)
     .max(maxLength)
-    .regex(/^[^\p{Cc}\p{Cs}]*$/u, 'must not contain control characters');
+    .refine((text) => !/[\p{Cc}\p{Cs}]/u.test(text), 'must not contain control characters');
 }
 
 /** A fleet, driver or truck id: free text that the fleet platform chooses. */

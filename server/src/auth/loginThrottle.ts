@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
 
-import type { Database } from '../database/database';
+import type { Queryable } from '../database/database';
 import { ApiError } from '../http/errors';
 
 /** `fleetId` and `username` are normalized, and need not exist. */
@@ -41,7 +41,7 @@ function getCounterKey({ fields }: FailureLimit, attempt: LoginAttempt): string 
 }
 
 /** Counts failures in PostgreSQL, so that the limits hold across server instances. */
-export function createLoginThrottle(database: Database): LoginThrottle {
+export function createLoginThrottle(database: Queryable): LoginThrottle {
   const counters = new RateLimiterPostgres({
     storeClient: database,
     storeType: 'pool',
@@ -69,7 +69,7 @@ export function createLoginThrottle(database: Database): LoginThrottle {
       );
     },
     async recordFailure(attempt) {
-      await Promise.all(LIMITS.map((limit) => counters.penalty(getCounterKey(limit, attempt))));
+      for (const limit of LIMITS) await counters.penalty(getCounterKey(limit, attempt));
     },
     async recordSuccess(attempt) {
       await counters.delete(getCounterKey(CLIENT_LIMIT, attempt));
