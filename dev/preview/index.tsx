@@ -1,0 +1,32 @@
+import { registerRootComponent } from 'expo';
+
+import { App } from '@/app/App';
+import { createStore } from '@/app/createStore';
+import { SvgRouteMap } from '@/features/trips/components/SvgRouteMap';
+
+import { SimulatorPanel } from '../simulator/components/SimulatorPanel';
+import { FakePhone } from '../simulator/FakePhone';
+import { Simulator } from '../simulator/Simulator';
+import { createPreviewServices } from './createPreviewServices';
+import { PreviewLayout } from './PreviewLayout';
+import { waitForOtherTabs } from './waitForOtherTabs';
+
+function startPreview(): void {
+  const phone = new FakePhone();
+  const simulator = new Simulator(localStorage, phone);
+  const services = createPreviewServices(simulator, phone);
+  const { store } = createStore(services);
+  simulator.start();
+
+  // For the browser's console.
+  Object.assign(window, { cabsight: { services, simulator, store } });
+
+  registerRootComponent(() => (
+    <PreviewLayout
+      app={<App store={store} RouteMap={SvgRouteMap} />}
+      panel={<SimulatorPanel simulator={simulator} store={store} />}
+    />
+  ));
+}
+
+waitForOtherTabs().then(startPreview);
