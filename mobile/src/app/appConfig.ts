@@ -11,7 +11,7 @@ export interface EmbeddedConfig {
   hasIosMapsKey: boolean;
 }
 
-const { extra, version } = Constants.expoConfig as { extra: EmbeddedConfig; version: string };
+const extra = Constants.expoConfig?.extra as EmbeddedConfig;
 
 /** The settings of this build. */
 export const appConfig = {
@@ -19,5 +19,5 @@ export const appConfig = {
   gatewayUuids: extra.gatewayUuids,
   /** Whether the build has a Google Maps key for this platform. */
   hasMapsKey: Platform.OS === 'ios' ? extra.hasIosMapsKey : extra.hasAndroidMapsKey,
-  version,
+  version: Constants.expoConfig?.version ?? '',
 };
