@@ -106,8 +106,8 @@ function* runLinkRules(context: TruckContext, events: Channel<LinkEvent>): SagaG
 export function* maintainLink(context: TruckContext): SagaGenerator<void> {
   const events = channel<LinkEvent>();
   yield* fork(runLinkRules, context, events);
-  yield* fork(forwardAction, clockTicked.type, events, { type: 'tick' });
-  yield* fork(forwardAction, linkRetryRequested.type, events, { type: 'retryRequested' });
+  yield* fork(() => forwardAction(clockTicked.type, events, { type: 'tick' }));
+  yield* fork(() => forwardAction(linkRetryRequested.type, events, { type: 'retryRequested' }));
   yield* fork(forwardConditions, events);
   yield* fork(watchBluetooth, context.services.gateway);
 }

@@ -16,11 +16,7 @@ export const link = {
     lastData: 'Last data',
     justNow: 'Just now',
   },
-  actions: {
-    retry: 'Retry',
-    settings: 'Settings',
-    setUp: 'Set up',
-  },
+  setUp: 'Set up',
   diagnosis: {
     connected: {
       title: 'Your truck is sending data',

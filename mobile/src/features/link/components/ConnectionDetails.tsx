@@ -14,7 +14,7 @@ import { useBluetoothAction } from './useBluetoothAction';
 /** What is wrong with the link, what to try, and the facts that the fleet's support asks for. */
 export function ConnectionDetails(): ReactElement {
   const dispatch = useAppDispatch();
-  const { formatDateTime } = useFormatters();
+  const { formatDayAndTime } = useFormatters();
   const truck = useAppSelector(selectAssignedTruck);
   const { status, lastDataAt, isConnecting } = useVisibleSelector(selectConnection);
   const diagnosis = useVisibleSelector(selectLinkDiagnosis);
@@ -23,7 +23,7 @@ export function ConnectionDetails(): ReactElement {
 
   function formatLastData(): string {
     if (status === 'connected') return translate('link.sheet.justNow');
-    return lastDataAt === null ? translate('link.noData') : formatDateTime(lastDataAt);
+    return lastDataAt === null ? translate('link.noData') : formatDayAndTime(lastDataAt);
   }
 
   return (
@@ -42,7 +42,7 @@ export function ConnectionDetails(): ReactElement {
       {bluetoothAction && <Button {...bluetoothAction} />}
       {status !== 'connected' && !bluetoothProblem && (
         <Button
-          label={translate('link.actions.retry')}
+          label={translate('common.retry')}
           isLoading={isConnecting}
           onPress={() => dispatch(linkRetryRequested())}
         />

@@ -7,9 +7,9 @@ import type { BluetoothProblem } from '../linkSelectors';
 import { bluetoothSettingsRequested } from '../linkSlice';
 
 const ACTIONS = {
-  notAsked: { labelKey: 'link.actions.setUp', createAction: permissionSetupOpened },
-  denied: { labelKey: 'link.actions.settings', createAction: appSettingsRequested },
-  off: { labelKey: 'link.actions.settings', createAction: bluetoothSettingsRequested },
+  notAsked: { labelKey: 'link.setUp', createAction: permissionSetupOpened },
+  denied: { labelKey: 'common.settings', createAction: appSettingsRequested },
+  off: { labelKey: 'common.settings', createAction: bluetoothSettingsRequested },
 } as const;
 
 /** Returns the button that lets the driver fix `problem`, if there is one. */
