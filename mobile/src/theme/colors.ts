@@ -45,6 +45,13 @@ export const DARK_COLORS: Colors = {
   infoSurface: '#1C2A52',
 };
 
+/** The navy header has the dark `surface` color itself, so cards on it are one step lighter. */
+export const HEADER_COLORS: Colors = {
+  ...DARK_COLORS,
+  background: DARK_COLORS.header,
+  surface: DARK_COLORS.surfaceMuted,
+};
+
 export type Tone = 'neutral' | 'info' | 'success' | 'warning' | 'danger';
 
 export interface ColorPair {

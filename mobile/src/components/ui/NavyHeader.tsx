@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DARK_THEME, RADIUS, SPACING, ThemeOverrideContext, useTheme } from '@/theme';
+import { HEADER_THEME, RADIUS, SPACING, ThemeOverrideContext, useTheme } from '@/theme';
 
 import { ContentColumn } from './ContentColumn';
 
@@ -14,7 +14,7 @@ export function NavyHeader({ children }: { children: ReactNode }): ReactElement 
   return (
     <View style={[styles.header, { backgroundColor: colors.header }]}>
       {isFocused && <StatusBar style="light" />}
-      <ThemeOverrideContext value={DARK_THEME}>
+      <ThemeOverrideContext value={HEADER_THEME}>
         <ContentColumn style={styles.content}>{children}</ContentColumn>
       </ThemeOverrideContext>
     </View>

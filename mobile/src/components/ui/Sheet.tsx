@@ -1,75 +1,28 @@
-import {
-  createContext,
-  useCallback,
-  useContext,
-  useId,
-  useLayoutEffect,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { StyleSheet, View } from 'react-native';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useId, useLayoutEffect, type ReactElement } from 'react';
 
-import { SheetPanel, type SheetContent } from './SheetPanel';
-
-/** Opens or updates the sheet `id`, or closes it for null. */
-type SetSheet = (id: string, content: SheetContent | null) => void;
-
-const SetSheetContext = createContext<SetSheet>(() => {
-  throw new Error('Sheet must be rendered inside SheetHost');
-});
-
-interface SheetHostProps {
-  /** Drawn above any sheet. */
-  overlay?: ReactNode;
-  children: ReactNode;
-}
-
-/**
- * Draws the most recently opened sheet above `children`. React Native's Modal does not fit: sheets
- * and fault alerts open unprompted, iOS presents one Modal at a time, and it would cover an alert.
- */
-export function SheetHost({ overlay, children }: SheetHostProps): ReactElement {
-  const [sheets, setSheets] = useState(new Map<string, SheetContent>());
-  const [topId, topContent] = [...sheets].at(-1) ?? [];
-
-  const setSheet = useCallback<SetSheet>((id, content) => {
-    setSheets((previousSheets) => {
-      const nextSheets = new Map(previousSheets);
-      if (content) nextSheets.set(id, content);
-      else nextSheets.delete(id);
-      return nextSheets;
-    });
-  }, []);
-
-  return (
-    <SetSheetContext value={setSheet}>
-      <View aria-hidden={topContent !== undefined} collapsable={false} style={styles.fill}>
-        {children}
-      </View>
-      {topContent && <SheetPanel key={topId} {...topContent} />}
-      {overlay}
-    </SetSheetContext>
-  );
-}
+import { SetSheetContext } from './SheetHost';
+import type { SheetContent } from './SheetPanel';
 
 function OpenSheet(content: SheetContent): null {
+  const { onClose } = content;
   const id = useId();
   const setSheet = useContext(SetSheetContext);
+  const navigation = useContext(NavigationContext);
+
   useLayoutEffect(() => setSheet(id, content), [setSheet, id, content]);
   // A separate cleanup keeps the sheet's position in the stack when its content changes.
   useLayoutEffect(() => () => setSheet(id, null), [setSheet, id]);
+  // A fault alert can open another screen, which this screen's sheet must not cover.
+  useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
   return null;
 }
 
-/** A bottom sheet. Its children mount in `SheetHost`, so they see that component's contexts. */
-export function Sheet({
-  isVisible,
-  ...content
-}: SheetContent & { isVisible: boolean }): ReactElement | null {
-  return isVisible ? <OpenSheet {...content} /> : null;
+interface SheetProps extends SheetContent {
+  isVisible: boolean;
 }
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-});
+/** A bottom sheet. Its children mount in `SheetHost`, so they see that component's contexts. */
+export function Sheet({ isVisible, ...content }: SheetProps): ReactElement | null {
+  return isVisible ? <OpenSheet {...content} /> : null;
+}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { joinPhrases } from '@/lib/joinPhrases';
-import { SPACING, TONE_COLORS, useTheme } from '@/theme';
+import { RADIUS, SPACING, TONE_COLORS, useTheme } from '@/theme';
 
 import { Card } from './Card';
 import { LevelBar } from './LevelBar';
@@ -17,11 +17,10 @@ interface ValueTileProps {
   isLarge?: boolean;
   /** Adds a level bar. */
   levelPct?: number;
-  tone?: 'warning' | 'danger';
+  /** Colors the tile, and names the problem on its top edge. */
+  warning?: { tone: 'warning' | 'danger'; label: string };
   /** Greys out the value. */
   isStale?: boolean;
-  /** Uses the muted background, for a tile on the navy header or on a sheet. */
-  isMuted?: boolean;
   accessibilityLabel?: string;
   accessibilityHint?: string;
   onPress?: () => void;
@@ -34,14 +33,14 @@ export function ValueTile({
   caption,
   isLarge = false,
   levelPct,
-  tone,
+  warning,
   isStale = false,
-  isMuted = false,
   accessibilityLabel = joinPhrases([label, unit ? `${value} ${unit}` : value, caption]),
   accessibilityHint,
   onPress,
 }: ValueTileProps): ReactElement {
   const { colors } = useTheme();
+  const tone = warning?.tone;
   const stateColor = isStale ? 'textStale' : tone;
   const detailColor = tone ?? 'textSecondary';
 
@@ -50,7 +49,6 @@ export function ValueTile({
       style={[
         styles.fill,
         styles.card,
-        isMuted && { backgroundColor: colors.surfaceMuted, borderColor: colors.surfaceMuted },
         tone && {
           backgroundColor: colors[TONE_COLORS[tone].background],
           borderColor: colors[tone],
@@ -80,6 +78,13 @@ export function ValueTile({
           {caption}
         </Text>
       ) : null}
+      {warning && (
+        <View style={[styles.warningTag, { backgroundColor: colors[warning.tone] }]}>
+          <Text variant="caption" weight="medium" color="onPrimary">
+            {warning.label}
+          </Text>
+        </View>
+      )}
     </Card>
   );
 
@@ -105,6 +110,14 @@ export function ValueTile({
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
   card: { paddingLeft: SPACING.md, paddingRight: SPACING.sm, paddingVertical: SPACING.sm },
+  // Out of the layout flow, so that a warning moves no tile.
+  warningTag: {
+    position: 'absolute',
+    top: -SPACING.sm,
+    right: SPACING.sm,
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADIUS.pill,
+  },
   valueRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

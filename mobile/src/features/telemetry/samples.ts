@@ -1,5 +1,7 @@
 import { METRIC_NAMES, type MetricName, type Metrics } from '@cabsight/contract';
 
+import type { Frame } from '@/features/link/frame';
+
 const STALE_AFTER_MS = 10_000;
 
 export interface Sample {
@@ -23,4 +25,13 @@ export function getCurrentMetrics(samples: Samples, nowMs: number): Metrics {
     metrics[name] = sample && !isStale(sample.timestampMs, nowMs) ? sample.value : null;
   }
   return metrics;
+}
+
+export function addFrameSamples(samples: Samples, { metrics, receivedAtMs }: Frame): Samples {
+  const nextSamples = { ...samples };
+  for (const name of METRIC_NAMES) {
+    const value = metrics[name];
+    if (value !== undefined) nextSamples[name] = { value, timestampMs: receivedAtMs };
+  }
+  return nextSamples;
 }

@@ -16,6 +16,34 @@ export const dashboard = {
     engineHours: { label: 'Engine hours', shortLabel: 'Engine hours' },
   },
 
+  temperatures: 'Temperatures',
+  pressures: 'Pressures',
+
+  warnings: {
+    low: { warning: 'Low', danger: 'Very low' },
+    high: { warning: 'Hot', danger: 'Very hot' },
+  },
+
+  stale: {
+    caption: 'At %{time}',
+    spoken: 'out of date, last updated at %{time}',
+  },
+
+  waiting: {
+    title: 'Waiting for the truck',
+    message: 'Turn the key on to see live readings.',
+  },
+
+  history: {
+    hint: 'Shows the last hour',
+    title: 'Last hour',
+    lowest: 'Lowest',
+    highest: 'Highest',
+    emptyTitle: 'No readings in the last hour',
+    emptyMessage: 'They are recorded while the key is on. Some trucks do not report this one.',
+    error: 'Could not load the last hour',
+  },
+
   chart: {
     summary: '%{label} from %{start} to %{end}, between %{lowest} and %{highest}',
     empty: 'The truck sent no readings in this time.',

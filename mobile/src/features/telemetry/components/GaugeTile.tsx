@@ -1,0 +1,34 @@
+import type { MetricName } from '@cabsight/contract';
+import type { ReactElement } from 'react';
+
+import { ValueTile } from '@/components/ui';
+import { useAppDispatch, useFormatters, useVisibleSelector } from '@/hooks';
+import { translate } from '@/i18n';
+
+import { describeGauge } from '../describeGauge';
+import { metricHistoryOpened } from '../metricHistorySlice';
+import { selectGauge } from '../telemetrySlice';
+
+const METRICS_WITH_LEVEL_BAR: MetricName[] = ['fuelPct', 'defPct', 'engineLoadPct'];
+
+interface GaugeTileProps {
+  metric: MetricName;
+  isLarge: boolean;
+}
+
+export function GaugeTile({ metric, isLarge }: GaugeTileProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const formatters = useFormatters();
+  const gauge = useVisibleSelector((state) => selectGauge(state, metric));
+
+  return (
+    <ValueTile
+      {...describeGauge(metric, gauge, formatters)}
+      label={translate(`dashboard.metrics.${metric}.shortLabel`)}
+      isLarge={isLarge}
+      levelPct={METRICS_WITH_LEVEL_BAR.includes(metric) ? (gauge?.sample.value ?? 0) : undefined}
+      accessibilityHint={translate('dashboard.history.hint')}
+      onPress={() => dispatch(metricHistoryOpened(metric))}
+    />
+  );
+}

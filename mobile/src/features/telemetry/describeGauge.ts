@@ -1,0 +1,51 @@
+import type { MetricName } from '@cabsight/contract';
+
+import { translate } from '@/i18n';
+import type { Formatters } from '@/lib/formatters';
+import { joinPhrases } from '@/lib/joinPhrases';
+
+import type { Gauge } from './dashboardSampling';
+import { getMetricLabel, getWarningLabel } from './metricLabels';
+
+interface GaugeDescription {
+  value: string;
+  unit: string;
+  caption: string;
+  accessibilityLabel: string;
+  isStale?: boolean;
+  warning?: { tone: 'warning' | 'danger'; label: string };
+}
+
+/** Returns a tile's text. The spoken label of a live value omits its time, which changes each second. */
+export function describeGauge(
+  metric: MetricName,
+  gauge: Gauge | null,
+  formatters: Formatters,
+): GaugeDescription {
+  const { value, unit, spokenText } = formatters.formatMetric(metric, gauge?.sample.value ?? null);
+  const phrase = joinPhrases([getMetricLabel(metric), spokenText]);
+  if (!gauge)
+    return { value, unit, caption: translate('common.noData'), accessibilityLabel: phrase };
+
+  if (gauge.isStale) {
+    const time = formatters.formatTime(gauge.sample.timestampMs);
+    return {
+      value,
+      unit,
+      caption: translate('dashboard.stale.caption', { time }),
+      accessibilityLabel: joinPhrases([phrase, translate('dashboard.stale.spoken', { time })]),
+      isStale: true,
+    };
+  }
+
+  const warning = gauge.warning
+    ? { tone: gauge.warning.severity, label: getWarningLabel(gauge.warning) }
+    : undefined;
+  return {
+    value,
+    unit,
+    caption: formatters.formatTimeWithSeconds(gauge.sample.timestampMs),
+    accessibilityLabel: joinPhrases([phrase, warning?.label]),
+    warning,
+  };
+}
