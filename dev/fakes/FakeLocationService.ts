@@ -1,5 +1,5 @@
 import type { Unsubscribe } from '@/lib/subscription';
-import type { GpsFix, LocationService } from '@/services/location/LocationService';
+import type { GpsFix, LocationService, TrackingStatus } from '@/services/location/LocationService';
 
 import { Emitter } from './Emitter';
 import { FakePermission } from './FakePermission';
@@ -8,14 +8,18 @@ export class FakeLocationService implements LocationService {
   readonly foregroundPermission = new FakePermission();
   readonly backgroundPermission = new FakePermission();
   isTracking = false;
+  hasServicesEnabled = true;
+  isPrecise = true;
   private readonly fixes = new Emitter<GpsFix>();
 
   watchFixes(listener: (fix: GpsFix) => void): Unsubscribe {
     return this.fixes.subscribe(listener);
   }
 
-  async startTracking(): Promise<void> {
-    this.isTracking = true;
+  async startTracking(): Promise<TrackingStatus> {
+    this.isTracking = this.canTrack();
+    if (this.isTracking) return this.isPrecise ? 'precise' : 'approximate';
+    return this.foregroundPermission.status === 'granted' ? 'servicesOff' : 'denied';
   }
 
   async stopTracking(): Promise<void> {
@@ -24,6 +28,10 @@ export class FakeLocationService implements LocationService {
 
   /** Delivers `fix` only if a phone would. */
   sendFix(fix: GpsFix): void {
-    if (this.isTracking && this.foregroundPermission.status === 'granted') this.fixes.emit(fix);
+    if (this.isTracking && this.canTrack()) this.fixes.emit(fix);
+  }
+
+  private canTrack(): boolean {
+    return this.hasServicesEnabled && this.foregroundPermission.status === 'granted';
   }
 }

@@ -1,0 +1,3 @@
+export function BackgroundLocationSheet(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import { createContext, type ComponentType } from 'react';
+
+export const RouteMapContext = createContext<ComponentType>(() => null);

@@ -1,0 +1,3 @@
+export function SvgRouteMap(): null {
+  return null;
+}

@@ -1,0 +1,43 @@
+import type { Frame } from '@/features/link/frame';
+
+import { getActivity, getFreshValue, isShutDown, isStationary, type Activity } from './activity';
+import { applyOdometer } from './distance';
+import { countActivity, countDistance } from './driveTime';
+import type { TripProgress } from './tripProgress';
+
+/** The frame that first reports a shutdown still belongs to the trip. */
+function isSignOfActivity(previousActivity: Activity, activity: Activity): boolean {
+  return isShutDown(activity) ? !isShutDown(previousActivity) : activity !== 'outage';
+}
+
+/** Adds one frame's speed, RPM and odometer to the trip. Each of them may be missing. */
+export function applyMetrics(progress: TripProgress, metrics: Frame['metrics']): TripProgress {
+  const { speedKph, rpm, odometerKm } = metrics;
+  if (speedKph === undefined && rpm === undefined && odometerKm === undefined) return progress;
+
+  const { nowMs } = progress;
+  const samples = { ...progress.samples };
+  if (speedKph !== undefined) samples.speedKph = { value: speedKph, timestampMs: nowMs };
+  if (rpm !== undefined) samples.rpm = { value: rpm, timestampMs: nowMs };
+  const previousActivity = getActivity(progress.samples, nowMs);
+  const activity = getActivity(samples, nowMs);
+
+  let { distance, driveTime, topSpeedKph, lastActiveAtMs } = progress;
+  if (odometerKm !== undefined) {
+    const odometer = { value: odometerKm, timestampMs: nowMs };
+    distance = applyOdometer(distance, odometer, isStationary(activity));
+  }
+
+  const stepKm = distance.odometerKm - progress.distance.odometerKm;
+  const untimedKm = stepKm - progress.distance.pendingGpsKm;
+  if (untimedKm > 0 && getFreshValue(progress.samples.speedKph, nowMs) === null) {
+    driveTime = countDistance(driveTime, untimedKm, nowMs);
+  }
+  if (speedKph !== undefined) {
+    driveTime = countActivity(driveTime, previousActivity, nowMs);
+    topSpeedKph = Math.max(topSpeedKph ?? 0, speedKph);
+  }
+  if (stepKm > 0 || isSignOfActivity(previousActivity, activity)) lastActiveAtMs = nowMs;
+
+  return { ...progress, samples, distance, driveTime, topSpeedKph, lastActiveAtMs };
+}

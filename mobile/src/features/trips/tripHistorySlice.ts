@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const tripHistorySlice = createSlice({
+  name: 'tripHistory',
+  initialState: {},
+  reducers: {},
+});
