@@ -10,6 +10,10 @@ import {
 
 import type { SessionContext } from '@/app/sagaContext';
 import { selectAssignedTruck } from '@/features/assignment/assignmentSlice';
+import { waitForDuration } from '@/features/clock/clockSaga';
+import { selectLocale } from '@/features/device/deviceSlice';
+import { selectTruckPosition } from '@/features/location/locationSlice';
+import { selectLatestSamples } from '@/features/telemetry/telemetrySlice';
 import { logError } from '@/lib/logError';
 import type { Database } from '@/services/database/Database';
 import type { DeviceService } from '@/services/device/DeviceService';
@@ -25,6 +29,10 @@ import {
   selectNextFaultCursor,
 } from './faultHistorySlice';
 import { getClearedFaultPage, getFault } from './faultRepository';
+import { formatShareText } from './formatShareText';
+
+/** On Android `shareText` resolves before the sheet covers the button. */
+const DOUBLE_TAP_MS = 500;
 
 function* loadNextPage(database: Database): SagaGenerator<void> {
   const truck = yield* select(selectAssignedTruck);
@@ -56,13 +64,20 @@ function* lookUpFault(
 
 function* shareFault(
   device: DeviceService,
-  { payload: { faultId, text } }: ReturnType<typeof faultShareRequested>,
+  { payload: fault }: ReturnType<typeof faultShareRequested>,
 ): SagaGenerator<void> {
+  const text = formatShareText(fault, {
+    locale: yield* select(selectLocale),
+    assignedTruck: yield* select(selectAssignedTruck),
+    samples: yield* select(selectLatestSamples),
+    truckPosition: yield* select(selectTruckPosition),
+  });
   try {
     yield* call(() => device.shareText(text));
+    yield* waitForDuration(DOUBLE_TAP_MS);
   } catch (error) {
-    logError(`Sharing fault "${faultId}" failed`, error);
-    yield* put(faultShareFailed({ faultId }));
+    logError(`Sharing fault "${fault.id}" failed`, error);
+    yield* put(faultShareFailed({ faultId: fault.id }));
   }
 }
 

@@ -60,7 +60,7 @@ export const faultHistorySlice = createSlice({
     faultLookupFinished(state, action: PayloadAction<{ faultId: string; lookup: FaultLookup }>) {
       state.lookupsById[action.payload.faultId] = action.payload.lookup;
     },
-    faultShareRequested(state, _action: PayloadAction<{ faultId: string; text: string }>) {
+    faultShareRequested(state, _action: PayloadAction<FaultEvent>) {
       state.shareFailureId = null;
     },
     faultShareFailed(state, action: PayloadAction<{ faultId: string }>) {

@@ -1,0 +1,87 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+
+import { Icon, IconButton, Text, Touchable } from '@/components/ui';
+import { translate } from '@/i18n';
+import { joinPhrases } from '@/lib/joinPhrases';
+import { RADIUS, SPACING, TONE_COLORS, useTheme } from '@/theme';
+
+import { describeFault } from '../descriptions/describeFault';
+import type { FaultSummary } from '../faultSelectors';
+import { NotificationsOffBanner } from './NotificationsOffBanner';
+import { SEVERITY_STYLES } from './severityStyles';
+
+interface FaultAlertCardProps {
+  summary: FaultSummary;
+  onOpen: () => void;
+  onDismiss: () => void;
+}
+
+/** Shows an alert, and announces it to a screen reader. */
+export function FaultAlertCard({ summary, onOpen, onDismiss }: FaultAlertCardProps): ReactElement {
+  const { colors } = useTheme();
+  const { tone, icon } = SEVERITY_STYLES[summary.severity];
+  const { title } = describeFault(summary.spn, summary.fmi);
+  const advice = translate(`faults.severities.${summary.severity}.summary`);
+  const severityLabel = translate(`faults.severities.${summary.severity}.label`);
+  const announcement = joinPhrases([severityLabel, title, advice]);
+  const otherCount = summary.faultCount - 1;
+  const otherFaults =
+    otherCount > 0 ? translate('faults.alert.otherCount', { count: otherCount }) : null;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(announcement);
+  }, [announcement]);
+
+  return (
+    <ScrollView
+      bounces={false}
+      style={[styles.card, { backgroundColor: colors[TONE_COLORS[tone].foreground] }]}
+      contentContainerStyle={styles.content}
+    >
+      <View style={styles.row}>
+        <Touchable
+          accessibilityLabel={joinPhrases([announcement, otherFaults])}
+          accessibilityHint={translate('faults.alert.hint')}
+          onPress={() => onOpen()}
+          style={[styles.row, styles.button]}
+        >
+          <Icon name={icon} size={24} color="onPrimary" />
+          <View style={styles.texts}>
+            <Text variant="heading" color="onPrimary">
+              {title}
+            </Text>
+            <Text color="onPrimary">{advice}</Text>
+            {otherFaults && (
+              <Text variant="label" color="onPrimary">
+                {otherFaults}
+              </Text>
+            )}
+            <View style={styles.link}>
+              <Text variant="label" weight="medium" color="onPrimary">
+                {translate('faults.alert.open')}
+              </Text>
+              <Icon name="chevron-forward" size={16} color="onPrimary" />
+            </View>
+          </View>
+        </Touchable>
+        <IconButton
+          icon="close"
+          label={translate('faults.alert.dismiss')}
+          color="onPrimary"
+          onPress={onDismiss}
+        />
+      </View>
+      <NotificationsOffBanner />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 0, borderRadius: RADIUS.card },
+  content: { padding: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'flex-start' },
+  button: { flex: 1, gap: SPACING.md, paddingVertical: SPACING.md, paddingLeft: SPACING.md },
+  texts: { flex: 1, gap: 2 },
+  link: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginTop: SPACING.xs },
+});

@@ -1,0 +1,28 @@
+import { METRIC_NAMES, type MetricName, type Metrics } from '@cabsight/contract';
+
+/** The metric that each SPN measures, or that shows its effect. */
+const METRICS_BY_SPN: Record<number, MetricName> = {
+  46: 'airBrakeKpa',
+  92: 'engineLoadPct',
+  96: 'fuelPct',
+  98: 'oilKpa',
+  100: 'oilKpa',
+  102: 'boostKpa',
+  105: 'intakeC',
+  110: 'coolantC',
+  111: 'coolantC',
+  117: 'airBrakeKpa',
+  118: 'airBrakeKpa',
+  175: 'oilTempC',
+  641: 'boostKpa',
+  1087: 'airBrakeKpa',
+  1088: 'airBrakeKpa',
+  1761: 'defPct',
+};
+
+/** Returns the names of the non-null `metrics`, the most relevant to `spn` first. */
+export function getRelevantMetrics(spn: number, metrics: Metrics): MetricName[] {
+  const firstMetric = METRICS_BY_SPN[spn] ?? 'speedKph';
+  const names = new Set<MetricName>([firstMetric, 'rpm', 'coolantC', ...METRIC_NAMES]);
+  return [...names].filter((name) => metrics[name] !== null);
+}
