@@ -4,7 +4,7 @@ import type { Backoff } from './backoff';
 import type { QueueCounts } from './queueRepository';
 import type { SyncStatus } from './syncStatusRepository';
 
-export interface SyncState extends QueueCounts, SyncStatus {
+interface SyncState extends QueueCounts, SyncStatus {
   /** True during Sync now and while a backlog drains, but not during a routine upload. */
   isSyncing: boolean;
   /** The items accepted so far in a drain of several batches, or 0. */
@@ -65,6 +65,7 @@ export const syncSlice = createSlice({
   selectors: {
     selectSync: (state) => state,
     selectPendingCount: (state) => state.pendingCount,
+    selectIsSyncing: (state) => state.isSyncing,
     selectUnsyncedCount: (state) => state.pendingCount + state.failedCount,
   },
 });
@@ -79,4 +80,5 @@ export const {
   uploadFailed,
 } = syncSlice.actions;
 
-export const { selectSync, selectPendingCount, selectUnsyncedCount } = syncSlice.selectors;
+export const { selectSync, selectPendingCount, selectIsSyncing, selectUnsyncedCount } =
+  syncSlice.selectors;

@@ -1,0 +1,55 @@
+import { useState, type ReactElement } from 'react';
+
+import { Button, Sheet } from '@/components/ui';
+import { signOutRequested } from '@/features/auth/authSlice';
+import { selectActiveTrip } from '@/features/trips/tripsSlice';
+import { useAppDispatch, useVisibleSelector } from '@/hooks';
+import { translate } from '@/i18n';
+
+import { selectUnsyncedCount } from '../syncSlice';
+import { SignOutConfirmation } from './SignOutConfirmation';
+
+/** Signs out at once, unless that would leave items unsynced or end a trip. */
+export function SignOutButton(): ReactElement {
+  const dispatch = useAppDispatch();
+  const hasUnsyncedItems = useVisibleSelector((state) => selectUnsyncedCount(state) > 0);
+  const hasActiveTrip = useVisibleSelector((state) => selectActiveTrip(state) !== null);
+  const [step, setStep] = useState<'idle' | 'confirming' | 'signingOut'>('idle');
+
+  function signOut(): void {
+    setStep('signingOut');
+    dispatch(signOutRequested());
+  }
+
+  function handlePress(): void {
+    if (hasUnsyncedItems || hasActiveTrip) setStep('confirming');
+    else signOut();
+  }
+
+  function closeSheet(): void {
+    setStep('idle');
+  }
+
+  return (
+    <>
+      <Button
+        label={translate('sync.signOut.button')}
+        variant="link"
+        icon="log-out-outline"
+        isLoading={step === 'signingOut'}
+        onPress={handlePress}
+      />
+      <Sheet
+        isVisible={step === 'confirming'}
+        title={translate('sync.signOut.title')}
+        onClose={closeSheet}
+      >
+        <SignOutConfirmation
+          hasActiveTrip={hasActiveTrip}
+          onConfirm={signOut}
+          onCancel={closeSheet}
+        />
+      </Sheet>
+    </>
+  );
+}

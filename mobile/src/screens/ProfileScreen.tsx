@@ -1,0 +1,89 @@
+import type { Profile, Truck } from '@cabsight/contract';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Card,
+  Icon,
+  KeyValueList,
+  LoadingView,
+  Screen,
+  SectionTitle,
+  Text,
+  TitleBar,
+} from '@/components/ui';
+import { selectProfile } from '@/features/assignment/assignmentSlice';
+import { selectAppVersion } from '@/features/device/deviceSlice';
+import { StorageBanner } from '@/features/storage/components/StorageBanner';
+import { SignOutButton } from '@/features/sync/components/SignOutButton';
+import { SyncSection } from '@/features/sync/components/SyncSection';
+import { useAppSelector, useVisibleSelector } from '@/hooks';
+import { translate } from '@/i18n';
+import { RADIUS, SPACING, useTheme } from '@/theme';
+
+function DriverCard({ profile: { driver, fleetName } }: { profile: Profile }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Card accessible style={styles.driverCard}>
+      <View style={[styles.avatar, { backgroundColor: colors.infoSurface }]}>
+        <Icon name="person" size={24} color="info" />
+      </View>
+      <View style={styles.driverTexts}>
+        <Text variant="heading">{driver.displayName}</Text>
+        <Text variant="label" color="textSecondary">
+          {fleetName}
+        </Text>
+        <Text variant="label" color="textSecondary">
+          {translate('sync.profile.driverId', { driverCode: driver.driverCode })}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+function TruckSection({ truck }: { truck: Truck }): ReactElement {
+  const { unitNumber, year, make, model, vin } = truck;
+  return (
+    <>
+      <SectionTitle title={translate('sync.profile.truck')} />
+      <KeyValueList
+        rows={[
+          { label: translate('sync.profile.unitNumber'), value: unitNumber },
+          {
+            label: translate('sync.profile.model'),
+            value: translate('sync.profile.modelValue', { year, make, model }),
+          },
+          { label: translate('sync.profile.vin'), value: vin },
+        ]}
+      />
+    </>
+  );
+}
+
+export function ProfileScreen(): ReactElement {
+  const profile = useVisibleSelector(selectProfile);
+  const version = useAppSelector(selectAppVersion);
+
+  return (
+    <Screen
+      titleBar={<TitleBar title={translate('sync.profile.title')} />}
+      banners={<StorageBanner />}
+      contentStyle={styles.content}
+    >
+      {profile ? <DriverCard profile={profile} /> : <LoadingView />}
+      <SyncSection />
+      {profile?.truck && <TruckSection truck={profile.truck} />}
+      <SignOutButton />
+      <Text variant="caption" color="textSecondary" isCentered>
+        {translate('sync.profile.version', { version })}
+      </Text>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: SPACING.sm },
+  driverCard: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  avatar: { padding: SPACING.lg, borderRadius: RADIUS.pill },
+  driverTexts: { flex: 1 },
+});
