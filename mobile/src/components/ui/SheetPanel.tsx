@@ -87,12 +87,14 @@ export function SheetPanel({ title, onClose, children }: SheetContent): ReactEle
     >
       <Pressable
         aria-hidden
+        testID="sheet-scrim"
         focusable={false}
         onPress={handleScrimPress}
         style={StyleSheet.absoluteFill}
       />
       <Animated.View
         role="dialog"
+        aria-label={title}
         onAccessibilityEscape={onClose}
         style={[styles.panel, { backgroundColor: colors.surface, transform: [{ translateY }] }]}
       >
