@@ -1,5 +1,7 @@
 import { METRIC_NAMES, METRIC_RANGES, type MetricName } from '@cabsight/contract';
 
+import { roundTo } from '@/lib/roundTo';
+
 import type { Frame } from './frame';
 import type { JsonObject } from './FrameDecoder';
 
@@ -16,7 +18,7 @@ function clampPercentage(value: number): number {
 
 /** J1939's "error" and "not available" scale to 101.6 and 102, give or take float rounding. */
 function normalizeTankLevel(value: number): number | null {
-  const roundedValue = Math.round(value * 10) / 10;
+  const roundedValue = roundTo(value, 1);
   return roundedValue === 101.6 || roundedValue === 102 ? null : clampPercentage(value);
 }
 

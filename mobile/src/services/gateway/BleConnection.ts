@@ -3,8 +3,8 @@ import { ScanMode, type BleManager, type Subscription } from 'react-native-ble-p
 
 import { logError } from '@/lib/logError';
 
+import { readPhoneValue, writePhoneValue } from '../phoneStorage';
 import { getCloseReason, isAlreadyDisconnected, isPairingRefused } from './bleErrors';
-import { loadDeviceId, saveDeviceId } from './gatewayStorage';
 import type { CloseReason, ConnectMode, GatewayListener, GatewayUuids } from './TruckGateway';
 
 const MAX_MTU = 517;
@@ -12,6 +12,11 @@ const MAX_MTU = 517;
 interface ConnectionTarget extends GatewayUuids {
   gatewayId: string;
   mode: ConnectMode;
+}
+
+/** A device id is the gateway's MAC address on Android, and a UUID of the phone's own on iOS. */
+function getDeviceIdKey(gatewayId: string): string {
+  return `bluetooth.deviceId.${gatewayId}`;
 }
 
 /** One attempt to find a gateway, connect to it and receive its notifications. */
@@ -35,7 +40,7 @@ export class BleConnection {
       if (this.isClosed) return;
 
       const { gatewayId, mode } = this.target;
-      const storedDeviceId = mode === 'scan' ? null : loadDeviceId(gatewayId);
+      const storedDeviceId = mode === 'scan' ? null : readPhoneValue(getDeviceIdKey(gatewayId));
       const deviceId = storedDeviceId ?? (await this.scanForGateway());
       if (this.isClosed) return;
 
@@ -69,7 +74,7 @@ export class BleConnection {
         .catch(reject);
     });
     await this.stopScan();
-    saveDeviceId(gatewayId, deviceId);
+    writePhoneValue(getDeviceIdKey(gatewayId), deviceId);
     return deviceId;
   }
 

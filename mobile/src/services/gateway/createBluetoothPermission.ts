@@ -2,9 +2,10 @@ import { PermissionsAndroid, Platform, type Permission as AndroidPermission } fr
 import { State, type BleManager } from 'react-native-ble-plx';
 
 import type { Permission, PermissionStatus } from '../permission';
-import { markPermissionAsked, wasPermissionAsked } from './gatewayStorage';
+import { readPhoneValue, writePhoneValue } from '../phoneStorage';
 
 const ANDROID_12_API_LEVEL = 31;
+const WAS_ASKED_KEY = 'bluetooth.wasPermissionAsked';
 
 function getAndroidPermissions(): AndroidPermission[] {
   const { ACCESS_FINE_LOCATION, BLUETOOTH_CONNECT, BLUETOOTH_SCAN } =
@@ -35,7 +36,7 @@ function getIosStatus(manager: BleManager): Promise<PermissionStatus> {
 
 /** Neither library tells "not asked yet" from "denied", so the app records that it has asked. */
 export function createBluetoothPermission(getManager: () => BleManager): Permission {
-  let wasAsked = wasPermissionAsked();
+  let wasAsked = readPhoneValue(WAS_ASKED_KEY) !== null;
 
   async function getStatus(): Promise<PermissionStatus> {
     if (Platform.OS === 'android') return getAndroidStatus(wasAsked);
@@ -50,7 +51,7 @@ export function createBluetoothPermission(getManager: () => BleManager): Permiss
         await PermissionsAndroid.requestMultiple(getAndroidPermissions());
       }
       wasAsked = true;
-      markPermissionAsked();
+      writePhoneValue(WAS_ASKED_KEY, 'true');
       // On iOS this creates the manager, which shows the prompt.
       return getStatus();
     },
