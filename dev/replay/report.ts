@@ -1,5 +1,4 @@
 import { describeFault } from '@/features/faults/descriptions/describeFault';
-import { selectPendingCount } from '@/features/sync/syncSlice';
 
 import type { ReplayApp } from './ReplayApp';
 
@@ -39,12 +38,13 @@ export function readReport(app: ReplayApp): ReplayReport {
   const [file] = sqlDriver.files.values();
   if (!file) throw new Error('The app opened no SQLite file');
 
+  const getCount = (sql: string): number => Number(file.prepare(sql).pluck().get());
   const getEntities = (sql: string): Entity[] =>
     file.prepare<[], Entity>(sql).all().map(convertRow);
 
   return {
     frameCount: app.frameCount,
-    readingCount: Number(file.prepare('SELECT count(*) FROM readings').pluck().get()),
+    readingCount: getCount('SELECT count(*) FROM readings'),
     lastReading: getEntities('SELECT * FROM readings ORDER BY ts DESC LIMIT 1')[0] ?? null,
     trips: getEntities(
       `SELECT *, (SELECT count(*) FROM trip_points WHERE tripId = trips.id) AS pointCount
@@ -56,6 +56,6 @@ export function readReport(app: ReplayApp): ReplayReport {
        FROM faults ORDER BY firstSeen, rowid`,
     ).map(addDescription),
     alertCount: notifications.shown.value.filter(({ channel }) => channel !== 'account').length,
-    pendingCount: app.selectState(selectPendingCount),
+    pendingCount: getCount('SELECT count(*) FROM sync_queue'),
   };
 }

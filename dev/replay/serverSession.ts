@@ -4,7 +4,7 @@ import type { LoginRequest } from '@cabsight/contract';
 
 import { selectAssignment } from '@/features/assignment/assignmentSlice';
 import { selectAuth, selectAuthStatus, signInRequested } from '@/features/auth/authSlice';
-import { selectPendingCount, syncRequested } from '@/features/sync/syncSlice';
+import { selectPendingCount, selectSync, syncRequested } from '@/features/sync/syncSlice';
 import { SECOND_MS } from '@/lib/time';
 import type { ApiErrorKind } from '@/services/api/ApiError';
 
@@ -71,4 +71,7 @@ export async function drainQueue(app: ReplayApp, log: (message: string) => void)
     log(`Upload failed with ${pendingCount} items pending; retrying in ${delaySec} s`);
     await waitRealTime(delaySec * SECOND_MS);
   }
+
+  const { failedCount } = app.selectState(selectSync);
+  if (failedCount > 0) log(`The server rejected ${failedCount} items, which stay in the queue`);
 }

@@ -28,7 +28,11 @@ export class Simulator {
   ) {
     const { truck, controls }: StoredState = JSON.parse(storage.getItem(STORAGE_KEY) ?? '{}');
     this.gateway = new FakeTruckGateway(truck ?? createTruckState());
-    this.controls = new ValueEmitter({ ...DEFAULT_CONTROLS, ...controls });
+    this.controls = new ValueEmitter<Controls>({
+      ...DEFAULT_CONTROLS,
+      ...controls,
+      isForeground: true,
+    });
     this.setControls(this.controls.value);
   }
 

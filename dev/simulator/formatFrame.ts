@@ -1,3 +1,5 @@
+import { roundTo } from '@/lib/roundTo';
+
 import type { TruckState } from './truckSimulation';
 
 export interface FaultCode {
@@ -14,10 +16,6 @@ export interface FrameOptions {
 }
 
 const WARNING_METRICS = { fuelPct: 8, defPct: 4, coolantC: 112, airBrakeKpa: 380 };
-
-function roundTo(value: number, decimalCount: number): number {
-  return Number(value.toFixed(decimalCount));
-}
 
 /** Returns the line that a gateway would send for `state`. */
 export function formatFrame(state: TruckState, options: FrameOptions): string {

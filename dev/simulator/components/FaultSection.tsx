@@ -31,7 +31,7 @@ export function FaultSection(props: { simulator: Simulator; store: AppStore }): 
   }
 
   return (
-    <PanelSection title="Codes (the app clears one 60 s after it stops)">
+    <PanelSection title="Fault codes (clearing takes 60 s)">
       {FAULT_PRESETS.map(({ name, code }) => (
         <PanelSwitch
           key={name}
