@@ -5,6 +5,7 @@ import { ValueEmitter } from './Emitter';
 
 export class FakeDeviceService implements DeviceService {
   platform: DeviceService['platform'] = 'android';
+  appVersion = '1.0.0';
   locale: LocaleSettings = {
     languageTag: 'en-US',
     regionCode: 'US',

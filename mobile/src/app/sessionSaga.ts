@@ -1,9 +1,9 @@
 import { channel } from 'redux-saga';
-import { call, cancel, fork, put, type SagaGenerator } from 'typed-redux-saga';
+import { call, cancel, fork, put, spawn, type SagaGenerator } from 'typed-redux-saga';
 
 import { watchAssignment } from '@/features/assignment/assignmentSaga';
 import { sessionEnded, sessionStarted } from '@/features/auth/authSlice';
-import { waitForSessionEnd } from '@/features/auth/sessionEndSaga';
+import { revokeRefreshToken, waitForSessionEnd } from '@/features/auth/sessionEndSaga';
 import type { Session } from '@/features/auth/sessionStorageSaga';
 import { watchFaultHistory } from '@/features/faults/faultHistorySaga';
 import { runBackgroundService } from '@/features/link/backgroundServiceSaga';
@@ -11,7 +11,7 @@ import { watchLocation } from '@/features/location/locationSaga';
 import { runPermissionSetup } from '@/features/permissions/permissionSetupSaga';
 import { createDriverDatabase } from '@/features/storage/createDriverDatabase';
 import { runPruning } from '@/features/storage/pruningSaga';
-import { runSync } from '@/features/sync/syncSaga';
+import { flushQueue, runSync } from '@/features/sync/syncSaga';
 import { watchTripHistory } from '@/features/trips/tripHistorySaga';
 import { endActiveTrip } from '@/features/trips/tripRecordingSaga';
 import { createDriverApi } from '@/services/api/driverApi';
@@ -52,10 +52,14 @@ export function* runSession(services: Services, session: Session): SagaGenerator
   yield* put(sessionStarted());
   const sessionTask = yield* fork(() => superviseSagas(SESSION_SAGAS, context));
 
-  const endReason = yield* waitForSessionEnd(services, tokens, sessionChanges);
+  const endReason = yield* waitForSessionEnd(services, sessionChanges);
 
   yield* cancel(sessionTask);
   yield* call(endActiveTrip, context);
+  if (endReason === 'signedOut') {
+    yield* call(flushQueue, context);
+    yield* spawn(revokeRefreshToken, services.http, tokens.current.refreshToken);
+  }
   yield* call(() => context.database.close());
   yield* put(sessionEnded({ expiredAccount: endReason === 'expired' ? account : null }));
 }

@@ -73,7 +73,8 @@ function* checkAssignment(context: SessionContext): SagaGenerator<void> {
     yield* updateProfile(context, profile);
     yield* put(assignmentCheckFinished({ failure: null }));
   } catch (error) {
-    yield* put(assignmentCheckFinished({ failure: toApiError(error).kind }));
+    const { kind, retryAfterSec } = toApiError(error);
+    yield* put(assignmentCheckFinished({ failure: { kind, retryAfterSec } }));
   }
 }
 

@@ -1,12 +1,12 @@
 import type { Profile } from '@cabsight/contract';
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { ApiErrorKind } from '@/services/api/ApiError';
+import type { RequestFailure } from '@/services/api/ApiError';
 
 interface AssignmentState {
   profile: Profile | null;
   isChecking: boolean;
-  checkFailure: ApiErrorKind | null;
+  checkFailure: RequestFailure | null;
   /** True from a change of truck until the driver dismisses its banner. */
   hasTruckChanged: boolean;
 }
@@ -30,7 +30,7 @@ export const assignmentSlice = createSlice({
     assignmentCheckStarted(state) {
       state.isChecking = true;
     },
-    assignmentCheckFinished(state, action: PayloadAction<{ failure: ApiErrorKind | null }>) {
+    assignmentCheckFinished(state, action: PayloadAction<{ failure: RequestFailure | null }>) {
       state.isChecking = false;
       state.checkFailure = action.payload.failure;
     },

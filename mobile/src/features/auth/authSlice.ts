@@ -1,20 +1,17 @@
 import type { LoginRequest } from '@cabsight/contract';
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { ApiErrorKind } from '@/services/api/ApiError';
+import type { RequestFailure } from '@/services/api/ApiError';
 import type { Account } from '@/services/tokenStorage/TokenStorage';
-
-export interface SignInFailure {
-  kind: ApiErrorKind;
-  retryAfterSec: number | null;
-}
 
 interface AuthState {
   status: 'restoring' | 'signedOut' | 'signingIn' | 'signedIn';
-  signInFailure: SignInFailure | null;
+  signInFailure: RequestFailure | null;
   /** The account whose session the server ended. Sign-in explains this and fills in the form. */
   expiredAccount: Account | null;
   isKeychainLocked: boolean;
+  /** True during the last upload of a session. */
+  isSigningOut: boolean;
 }
 
 const initialState: AuthState = {
@@ -22,6 +19,7 @@ const initialState: AuthState = {
   signInFailure: null,
   expiredAccount: null,
   isKeychainLocked: false,
+  isSigningOut: false,
 };
 
 export const signInRequested = createAction<LoginRequest>('auth/signInRequested');
@@ -35,7 +33,7 @@ export const authSlice = createSlice({
       state.status = 'signedOut';
       state.isKeychainLocked = true;
     },
-    signInFailed(state, action: PayloadAction<SignInFailure>) {
+    signInFailed(state, action: PayloadAction<RequestFailure>) {
       state.status = 'signedOut';
       state.signInFailure = action.payload;
     },
@@ -51,13 +49,17 @@ export const authSlice = createSlice({
       state.status = 'signingIn';
       state.signInFailure = null;
     });
+    builder.addCase(signOutRequested, (state) => {
+      state.isSigningOut = state.status === 'signedIn';
+    });
   },
   selectors: {
     selectAuth: (state) => state,
+    selectIsSigningOut: (state) => state.isSigningOut,
     selectAuthStatus: (state) => state.status,
   },
 });
 
 export const { keychainReadFailed, signInFailed, sessionStarted, sessionEnded } = authSlice.actions;
 
-export const { selectAuth, selectAuthStatus } = authSlice.selectors;
+export const { selectAuth, selectAuthStatus, selectIsSigningOut } = authSlice.selectors;

@@ -1,5 +1,5 @@
 import type { Channel } from 'redux-saga';
-import { call, race, spawn, take, type SagaGenerator } from 'typed-redux-saga';
+import { call, race, take, type SagaGenerator } from 'typed-redux-saga';
 
 import type { Services } from '@/app/Services';
 import { translate } from '@/i18n';
@@ -7,14 +7,13 @@ import { logError } from '@/lib/logError';
 import { toApiError } from '@/services/api/ApiError';
 import { postLogout } from '@/services/api/authApi';
 import type { HttpConfig } from '@/services/api/httpClient';
-import type { SessionTokens } from '@/services/api/SessionTokens';
 import { tryShowNotification } from '@/services/notifications/tryShowNotification';
 import type { StoredSession } from '@/services/tokenStorage/TokenStorage';
 
 import { signOutRequested } from './authSlice';
 import { storeSession } from './sessionStorageSaga';
 
-function* revokeRefreshToken(http: HttpConfig, refreshToken: string): SagaGenerator<void> {
+export function* revokeRefreshToken(http: HttpConfig, refreshToken: string): SagaGenerator<void> {
   try {
     yield* call(postLogout, http, refreshToken);
   } catch (error) {
@@ -25,8 +24,7 @@ function* revokeRefreshToken(http: HttpConfig, refreshToken: string): SagaGenera
 
 /** Stores each change of tokens until the driver signs out or the server ends the session. */
 export function* waitForSessionEnd(
-  { tokenStorage, notifications, http }: Services,
-  tokens: SessionTokens,
+  { tokenStorage, notifications }: Services,
   sessionChanges: Channel<StoredSession>,
 ): SagaGenerator<'signedOut' | 'expired'> {
   while (true) {
@@ -37,7 +35,6 @@ export function* waitForSessionEnd(
 
     if (!changedSession) {
       yield* storeSession(tokenStorage, null);
-      yield* spawn(revokeRefreshToken, http, tokens.current.refreshToken);
       return 'signedOut';
     }
 

@@ -12,6 +12,7 @@ import {
   appBackgrounded,
   appForegrounded,
   appSettingsRequested,
+  appVersionRead,
   localeRead,
   networkConnected,
   networkDisconnected,
@@ -48,6 +49,7 @@ function* openAppSettings(device: DeviceService): SagaGenerator<void> {
 }
 
 export function* watchDevice({ device, network }: Services): SagaGenerator<void> {
+  yield* put(appVersionRead(device.appVersion));
   yield* fork(watchLocale, device);
   yield* fork(watchForeground, device);
   yield* fork(watchNetwork, network);

@@ -3,12 +3,14 @@ import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit'
 import type { LocaleSettings } from '@/services/device/DeviceService';
 
 interface DeviceState {
+  appVersion: string;
   isForeground: boolean;
   isOnline: boolean;
   locale: LocaleSettings;
 }
 
 const initialState: DeviceState = {
+  appVersion: '',
   isForeground: false,
   isOnline: true,
   locale: { languageTag: 'en', regionCode: null, uses24HourClock: false, timeZone: 'UTC' },
@@ -20,6 +22,9 @@ export const deviceSlice = createSlice({
   name: 'device',
   initialState,
   reducers: {
+    appVersionRead(state, action: PayloadAction<string>) {
+      state.appVersion = action.payload;
+    },
     appForegrounded(state) {
       state.isForeground = true;
     },
@@ -38,6 +43,7 @@ export const deviceSlice = createSlice({
     },
   },
   selectors: {
+    selectAppVersion: (state) => state.appVersion,
     selectIsForeground: (state) => state.isForeground,
     selectIsOnline: (state) => state.isOnline,
     selectLocale: (state) => state.locale,
@@ -45,6 +51,7 @@ export const deviceSlice = createSlice({
 });
 
 export const {
+  appVersionRead,
   appForegrounded,
   appBackgrounded,
   networkConnected,
@@ -52,4 +59,5 @@ export const {
   localeRead,
 } = deviceSlice.actions;
 
-export const { selectIsForeground, selectIsOnline, selectLocale } = deviceSlice.selectors;
+export const { selectAppVersion, selectIsForeground, selectIsOnline, selectLocale } =
+  deviceSlice.selectors;

@@ -14,6 +14,12 @@ export type ApiErrorKind =
   /** Something other than the server answered, such as a Wi-Fi login page. */
   | 'unexpectedResponse';
 
+/** The serializable part of an `ApiError`. */
+export interface RequestFailure {
+  kind: ApiErrorKind;
+  retryAfterSec: number | null;
+}
+
 /** The only error that the API clients reject with. */
 export class ApiError extends Error {
   constructor(

@@ -11,6 +11,7 @@ export interface LocaleSettings {
 /** The phone's operating system, apart from its radios and storage. */
 export interface DeviceService {
   platform: 'android' | 'ios';
+  appVersion: string;
   getLocaleSettings(): LocaleSettings;
   /** Reports the current state, then each change. */
   watchForeground(listener: (isForeground: boolean) => void): Unsubscribe;

@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getCalendars, getLocales } from 'expo-localization';
 import { AppState, Linking, Platform, Share } from 'react-native';
@@ -8,6 +9,8 @@ const KEEP_AWAKE_TAG = 'trip';
 
 export const nativeDeviceService: DeviceService = {
   platform: Platform.OS === 'ios' ? 'ios' : 'android',
+
+  appVersion: Constants.expoConfig?.version ?? '',
 
   getLocaleSettings() {
     const [{ languageTag, regionCode }] = getLocales();

@@ -1,0 +1,56 @@
+import { useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { BrandMark, Button, Screen, Sheet, Text } from '@/components/ui';
+import { SessionEndBanner } from '@/features/auth/components/SessionEndBanner';
+import { SignInForm } from '@/features/auth/components/SignInForm';
+import { translate } from '@/i18n';
+import { SPACING } from '@/theme';
+
+/** In a shorter window the logo would push the Sign in button off the screen. */
+const MIN_HEIGHT_FOR_LOGO = 700;
+
+export function SignInScreen(): ReactElement {
+  const [isHelpVisible, setIsHelpVisible] = useState(false);
+  const hasLogo = useWindowDimensions().height >= MIN_HEIGHT_FOR_LOGO;
+
+  function showHelp(): void {
+    Keyboard.dismiss();
+    setIsHelpVisible(true);
+  }
+
+  const header = (
+    <View style={styles.header}>
+      {hasLogo && (
+        <View style={styles.logo}>
+          <BrandMark />
+        </View>
+      )}
+      <Text variant="display" weight="medium" accessibilityRole="header">
+        {translate('auth.appName')}
+      </Text>
+      <Text color="textSecondary">{translate('auth.tagline')}</Text>
+    </View>
+  );
+
+  return (
+    <Screen navyHeader={header} contentStyle={styles.content}>
+      <SessionEndBanner />
+      <SignInForm />
+      <Button variant="link" label={translate('auth.forgotPassword.label')} onPress={showHelp} />
+      <Sheet
+        isVisible={isHelpVisible}
+        title={translate('auth.forgotPassword.title')}
+        onClose={() => setIsHelpVisible(false)}
+      >
+        <Text color="textSecondary">{translate('auth.forgotPassword.message')}</Text>
+      </Sheet>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: SPACING.md },
+  logo: { marginTop: SPACING.xxl, marginBottom: SPACING.lg },
+  content: { gap: SPACING.lg, paddingTop: SPACING.xl },
+});
