@@ -5,8 +5,10 @@ const EARTH_RADIUS_KM = 6_371.0088;
 
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 
+export const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
+
 /** Five decimals of a degree are about 1 m. */
-export const COORDINATE_DECIMALS = 5;
+const COORDINATE_DECIMALS = 5;
 
 /** Returns the great-circle distance, by the haversine formula. */
 export function getDistanceKm(from: Position, to: Position): number {

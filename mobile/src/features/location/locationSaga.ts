@@ -1,6 +1,7 @@
 import { call, fork, put, select, takeLeading, type SagaGenerator } from 'typed-redux-saga';
 
 import type { SessionContext } from '@/app/sagaContext';
+import { requestPermission } from '@/features/permissions/permissionsSaga';
 import { keepScreenAwake } from '@/features/trips/keepAwakeSaga';
 import { dispatchEvents } from '@/lib/dispatchEvents';
 import { logError } from '@/lib/logError';
@@ -10,6 +11,7 @@ import type { LocationService } from '@/services/location/LocationService';
 import { requestBackgroundPermission } from './backgroundPermissionSaga';
 import {
   gpsFixReceived,
+  locationPermissionRequested,
   openInMapsFinished,
   openInMapsRequested,
   selectTruckPosition,
@@ -42,5 +44,8 @@ export function* watchLocation(context: SessionContext): SagaGenerator<void> {
   yield* fork(trackDuringTrips, services.location);
   yield* fork(keepScreenAwake, services.device);
   yield* fork(requestBackgroundPermission, context);
+  yield* takeLeading(locationPermissionRequested.type, () =>
+    requestPermission(services, 'location'),
+  );
   yield* takeLeading(openInMapsRequested.type, openInMaps, services.device);
 }

@@ -24,6 +24,8 @@ const initialState: LocationState = {
 /** An unfiltered phone fix. The trip rules decide whether it is the truck's position. */
 export const gpsFixReceived = createAction<{ fix: GpsFix; nowMs: number }>('location/fixReceived');
 
+export const locationPermissionRequested = createAction('location/permissionRequested');
+
 export const openInMapsRequested = createAction('location/openInMapsRequested');
 
 /** The driver's answer to the explanation that precedes the background location prompt. */

@@ -1,3 +1,7 @@
 import { createContext, type ComponentType } from 'react';
 
-export const RouteMapContext = createContext<ComponentType>(() => null);
+import type { RouteMapProps } from './routeMapProps';
+import { SvgRouteMap } from './SvgRouteMap';
+
+/** The map component that the entry point chose. */
+export const RouteMapContext = createContext<ComponentType<RouteMapProps>>(SvgRouteMap);

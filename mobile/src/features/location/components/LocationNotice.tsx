@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/components/ui';
+import { appSettingsRequested } from '@/features/device/deviceSlice';
+import { useAppDispatch } from '@/hooks';
+import { translate, type MessageKey } from '@/i18n';
+import { SPACING } from '@/theme';
+
+import type { LocationProblem } from '../locationProblem';
+import { locationPermissionRequested } from '../locationSlice';
+
+const MESSAGE_KEYS: Record<LocationProblem, { title: MessageKey; hint?: MessageKey }> = {
+  unasked: { title: 'trips.map.unasked' },
+  denied: { title: 'trips.map.locationOff' },
+  servicesOff: { title: 'trips.map.locationOff', hint: 'trips.map.servicesOffHint' },
+  approximate: { title: 'trips.map.approximate', hint: 'trips.map.approximateHint' },
+};
+
+export function LocationNotice({ problem }: { problem: LocationProblem }): ReactElement {
+  const dispatch = useAppDispatch();
+  const { title, hint } = MESSAGE_KEYS[problem];
+  // iOS lists a permission in Settings only after the app has asked for it.
+  const action =
+    problem === 'unasked'
+      ? {
+          label: translate('trips.map.allow'),
+          onPress: () => dispatch(locationPermissionRequested()),
+        }
+      : { label: translate('common.settings'), onPress: () => dispatch(appSettingsRequested()) };
+
+  return (
+    <View style={styles.notice}>
+      <Banner
+        tone="warning"
+        icon="location-outline"
+        title={translate(title)}
+        message={hint && translate(hint)}
+        action={action}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { padding: SPACING.sm },
+});

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { RootState } from '@/app/rootReducer';
+import { Button, Text } from '@/components/ui';
+import { useDayAndTimeFormatter } from '@/features/faults/components/useDayAndTimeFormatter';
+import { isStale } from '@/features/telemetry/samples';
+import { selectIsTripActive } from '@/features/trips/tripsSlice';
+import { useAppDispatch, useFormatters, useVisibleSelector } from '@/hooks';
+import { translate } from '@/i18n';
+import { SPACING } from '@/theme';
+
+import { selectLocationProblem } from '../locationProblem';
+import {
+  openInMapsRequested,
+  selectHasOpenInMapsFailed,
+  selectTruckPosition,
+} from '../locationSlice';
+
+function selectIsPositionCurrent(state: RootState): boolean {
+  const position = selectTruckPosition(state);
+  return selectIsTripActive(state) && (!position || !isStale(position.timestampMs, Date.now()));
+}
+
+/** The truck's coordinates, and the button that opens them in the maps app. */
+export function PositionRow(): ReactElement {
+  const dispatch = useAppDispatch();
+  const { formatCoordinates } = useFormatters();
+  const formatDayAndTime = useDayAndTimeFormatter();
+  const position = useVisibleSelector(selectTruckPosition);
+  const isCurrent = useVisibleSelector(selectIsPositionCurrent);
+  const problem = useVisibleSelector(selectLocationProblem);
+  const hasOpenFailed = useVisibleSelector(selectHasOpenInMapsFailed);
+
+  return (
+    <View style={styles.row}>
+      <View accessible style={styles.texts}>
+        <Text variant="caption" color="textSecondary">
+          {translate(isCurrent ? 'trips.position.current' : 'trips.position.lastKnown')}
+        </Text>
+        <Text selectable weight="medium">
+          {position ? formatCoordinates(position) : translate('trips.position.none')}
+        </Text>
+        {position && !isCurrent && (
+          <Text variant="caption" color="textSecondary">
+            {formatDayAndTime(position.timestampMs)}
+          </Text>
+        )}
+      </View>
+      <Button
+        variant="secondary"
+        icon="navigate-outline"
+        label={translate('trips.position.openInMaps')}
+        isDisabled={!position || problem === 'denied'}
+        onPress={() => dispatch(openInMapsRequested())}
+        style={styles.button}
+      />
+      {hasOpenFailed && (
+        <Text accessibilityRole="alert" variant="label" color="danger" style={styles.error}>
+          {translate('trips.position.openFailed')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  // The button widens only on a line of its own.
+  texts: { flexGrow: 100, flexShrink: 1 },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.md },
+  error: { width: '100%' },
+});

@@ -1,0 +1,57 @@
+import { useCallback, useEffect, type ReactElement } from 'react';
+
+import { EmptyView, ErrorView, LoadingView, Screen, TitleBar } from '@/components/ui';
+import { TripList } from '@/features/trips/components/TripList';
+import {
+  selectTripHistory,
+  tripHistoryClosed,
+  tripHistoryOpened,
+} from '@/features/trips/tripHistorySlice';
+import { useAppDispatch, useAppSelector, useFormatters, useVisibleSelector } from '@/hooks';
+import { translate } from '@/i18n';
+import { MINUTE_MS } from '@/lib/time';
+import type { RootScreenProps } from '@/navigation/routes';
+
+export function TripHistoryScreen({ navigation }: RootScreenProps<'TripHistory'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const history = useAppSelector(selectTripHistory);
+  const hasTrips = history.status === 'ready' && history.data.days.length > 0;
+  const nowMs = useVisibleSelector(() => Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS);
+  const todayStartMs = useFormatters().getStartOfDayMs(nowMs);
+
+  // The days are read again at midnight and in a new time zone.
+  useEffect(() => {
+    dispatch(tripHistoryOpened());
+    return () => {
+      dispatch(tripHistoryClosed());
+    };
+  }, [dispatch, todayStartMs]);
+
+  const openTrip = useCallback(
+    (tripId: string) => navigation.navigate('TripDetail', { tripId }),
+    [navigation],
+  );
+
+  return (
+    <Screen
+      titleBar={<TitleBar title={translate('trips.history.title')} onBack={navigation.goBack} />}
+      isScrollable={!hasTrips}
+    >
+      {history.status === 'loading' && <LoadingView />}
+      {history.status === 'error' && (
+        <ErrorView
+          title={translate('trips.history.loadError')}
+          onRetry={() => dispatch(tripHistoryOpened())}
+        />
+      )}
+      {history.status === 'ready' && !hasTrips && (
+        <EmptyView
+          icon="time-outline"
+          title={translate('trips.history.empty')}
+          message={translate('trips.history.emptyHint')}
+        />
+      )}
+      {hasTrips && <TripList history={history.data} onPressTrip={openTrip} />}
+    </Screen>
+  );
+}
