@@ -1,4 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { EmptyView, ErrorView, LoadingView, Screen, TitleBar } from '@/components/ui';
 import { FaultDetail } from '@/features/faults/components/FaultDetail';
@@ -19,24 +20,27 @@ function FaultContent({ faultId }: { faultId: string }): ReactElement {
     if (needsLookup) dispatch(faultLookupRequested({ faultId }));
   }, [dispatch, faultId, needsLookup]);
 
-  if (loadedFault) return <FaultDetail fault={loadedFault} />;
-  if (!lookup || lookup.status === 'loading') return <LoadingView />;
-  if (lookup.status === 'error') {
-    return (
-      <ErrorView
-        title={translate('faults.detail.errorTitle')}
-        onRetry={() => dispatch(faultLookupRequested({ faultId }))}
-      />
-    );
-  }
-  if (lookup.data) return <FaultDetail fault={lookup.data} />;
+  const fault = loadedFault ?? (lookup?.status === 'ready' ? lookup.data : null);
+  if (fault) return <FaultDetail fault={fault} />;
 
+  const status = lookup?.status ?? 'loading';
   return (
-    <EmptyView
-      icon="archive-outline"
-      title={translate('faults.detail.missingTitle')}
-      message={translate('faults.detail.missingMessage')}
-    />
+    <ScrollView contentContainerStyle={styles.fill}>
+      {status === 'loading' && <LoadingView />}
+      {status === 'error' && (
+        <ErrorView
+          title={translate('faults.detail.errorTitle')}
+          onRetry={() => dispatch(faultLookupRequested({ faultId }))}
+        />
+      )}
+      {status === 'ready' && (
+        <EmptyView
+          icon="archive-outline"
+          title={translate('faults.detail.missingTitle')}
+          message={translate('faults.detail.missingMessage')}
+        />
+      )}
+    </ScrollView>
   );
 }
 
@@ -52,12 +56,16 @@ export function FaultDetailScreen({
   }, [dispatch, faultId]);
 
   return (
-    // An alert can change the fault of an open screen. The key scrolls back to What to do.
     <Screen
-      key={faultId}
+      isScrollable={false}
       titleBar={<TitleBar title={translate('faults.detail.title')} onBack={navigation.goBack} />}
     >
-      <FaultContent faultId={faultId} />
+      {/* An alert can change the fault of an open screen. The key scrolls back to What to do. */}
+      <FaultContent key={faultId} faultId={faultId} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
+});

@@ -32,7 +32,10 @@ export const selectActiveSummary = createSelector(
 
 export const selectAlertSummary = createSelector(
   [selectActiveFaults, selectAlertFaultIds],
-  (faults, alertIds) => summarizeFaults(faults.filter((fault) => alertIds.includes(fault.id))),
+  (faults, alertIds) => {
+    const alertIdSet = new Set(alertIds);
+    return summarizeFaults(faults.filter((fault) => alertIdSet.has(fault.id)));
+  },
   SUMMARY_OPTIONS,
 );
 

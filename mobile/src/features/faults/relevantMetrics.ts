@@ -1,4 +1,4 @@
-import { METRIC_NAMES, type MetricName, type Metrics } from '@cabsight/contract';
+import type { MetricName } from '@cabsight/contract';
 
 /** The metric that each SPN measures, or that shows its effect. */
 const METRICS_BY_SPN: Record<number, MetricName> = {
@@ -20,9 +20,8 @@ const METRICS_BY_SPN: Record<number, MetricName> = {
   1761: 'defPct',
 };
 
-/** Returns the names of the non-null `metrics`, the most relevant to `spn` first. */
-export function getRelevantMetrics(spn: number, metrics: Metrics): MetricName[] {
-  const firstMetric = METRICS_BY_SPN[spn] ?? 'speedKph';
-  const names = new Set<MetricName>([firstMetric, 'rpm', 'coolantC', ...METRIC_NAMES]);
-  return [...names].filter((name) => metrics[name] !== null);
+/** Returns the three metrics that say the most about a fault on `spn`. */
+export function getRelevantMetrics(spn: number): MetricName[] {
+  const ownMetric = METRICS_BY_SPN[spn] ?? 'speedKph';
+  return [ownMetric, 'rpm', ownMetric === 'coolantC' ? 'engineLoadPct' : 'coolantC'];
 }

@@ -10,6 +10,7 @@ import { describeFault } from '../descriptions/describeFault';
 import type { FaultSummary } from '../faultSelectors';
 import { NotificationsOffBanner } from './NotificationsOffBanner';
 import { SEVERITY_STYLES } from './severityStyles';
+import { useIsTextLarge } from './useIsTextLarge';
 
 interface FaultAlertCardProps {
   summary: FaultSummary;
@@ -19,8 +20,15 @@ interface FaultAlertCardProps {
 
 /** Shows an alert, and announces it to a screen reader. */
 export function FaultAlertCard({ summary, onOpen, onDismiss }: FaultAlertCardProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const { tone, icon } = SEVERITY_STYLES[summary.severity];
+  const { foreground, background } = TONE_COLORS[tone];
+  // At night a solid fill would dazzle the driver.
+  const isSolid = summary.severity === 'critical' && !isDark;
+  const textColor = isSolid ? 'onPrimary' : foreground;
+  const backgroundColor = colors[isSolid ? foreground : background];
+
   const { title } = describeFault(summary.spn, summary.fmi);
   const advice = translate(`faults.severities.${summary.severity}.summary`);
   const severityLabel = translate(`faults.severities.${summary.severity}.label`);
@@ -36,7 +44,7 @@ export function FaultAlertCard({ summary, onOpen, onDismiss }: FaultAlertCardPro
   return (
     <ScrollView
       bounces={false}
-      style={[styles.card, { backgroundColor: colors[TONE_COLORS[tone].foreground] }]}
+      style={[styles.card, { backgroundColor, borderColor: colors[foreground] }]}
       contentContainerStyle={styles.content}
     >
       <View style={styles.row}>
@@ -46,29 +54,29 @@ export function FaultAlertCard({ summary, onOpen, onDismiss }: FaultAlertCardPro
           onPress={() => onOpen()}
           style={[styles.row, styles.button]}
         >
-          <Icon name={icon} size={24} color="onPrimary" />
+          {!isTextLarge && <Icon name={icon} size={24} color={textColor} />}
           <View style={styles.texts}>
-            <Text variant="heading" color="onPrimary">
+            <Text variant="heading" color={textColor}>
               {title}
             </Text>
-            <Text color="onPrimary">{advice}</Text>
+            <Text color={textColor}>{advice}</Text>
             {otherFaults && (
-              <Text variant="label" color="onPrimary">
+              <Text variant="label" color={textColor}>
                 {otherFaults}
               </Text>
             )}
             <View style={styles.link}>
-              <Text variant="label" weight="medium" color="onPrimary">
+              <Text variant="label" weight="medium" color={textColor}>
                 {translate('faults.alert.open')}
               </Text>
-              <Icon name="chevron-forward" size={16} color="onPrimary" />
+              <Icon name="chevron-forward" size={16} color={textColor} />
             </View>
           </View>
         </Touchable>
         <IconButton
           icon="close"
           label={translate('faults.alert.dismiss')}
-          color="onPrimary"
+          color={textColor}
           onPress={onDismiss}
         />
       </View>
@@ -78,7 +86,7 @@ export function FaultAlertCard({ summary, onOpen, onDismiss }: FaultAlertCardPro
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 0, borderRadius: RADIUS.card },
+  card: { flexGrow: 0, borderRadius: RADIUS.card, borderWidth: 2 },
   content: { padding: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'flex-start' },
   button: { flex: 1, gap: SPACING.md, paddingVertical: SPACING.md, paddingLeft: SPACING.md },

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Badge, Button, Icon, Text } from '@/components/ui';
 import { selectAssignedTruck } from '@/features/assignment/assignmentSlice';
@@ -12,7 +12,7 @@ import type { FaultEvent } from '../faultEvent';
 import { faultShareRequested, selectShareFailureId } from '../faultHistorySlice';
 import { formatFaultStatus } from '../faultLabels';
 import { FaultFields } from './FaultFields';
-import { FreezeFrameTiles } from './FreezeFrameTiles';
+import { FreezeFrameReadings } from './FreezeFrameReadings';
 import { SEVERITY_STYLES } from './severityStyles';
 
 export function FaultDetail({ fault }: { fault: FaultEvent }): ReactElement {
@@ -27,27 +27,29 @@ export function FaultDetail({ fault }: { fault: FaultEvent }): ReactElement {
 
   return (
     <>
-      <Badge label={formatFaultStatus(fault, assignedTruckId)} tone={tone} />
-      <Text accessibilityRole="header" variant="title">
-        {title}
-      </Text>
-      <View accessible style={[styles.advice, { backgroundColor: colors[background] }]}>
-        <Text variant="label" color={foreground}>
-          {translate('faults.detail.advice')}
+      <ScrollView contentContainerStyle={styles.content}>
+        <Badge label={formatFaultStatus(fault, assignedTruckId)} tone={tone} />
+        <Text accessibilityRole="header" variant="title">
+          {title}
         </Text>
-        <Text variant="heading" color={foreground}>
-          {advice}
-        </Text>
-      </View>
-      <Text>{explanation}</Text>
-      <View style={styles.stopLamp}>
-        <Icon name="hand-left" size={18} color="danger" />
-        <Text variant="label" color="textSecondary">
-          {translate('faults.detail.stopLamp')}
-        </Text>
-      </View>
-      <FaultFields fault={fault} />
-      <FreezeFrameTiles fault={fault} />
+        <View accessible style={[styles.advice, { backgroundColor: colors[background] }]}>
+          <Text variant="label" color={foreground}>
+            {translate('faults.detail.advice')}
+          </Text>
+          <Text variant="heading" color={foreground}>
+            {advice}
+          </Text>
+        </View>
+        <Text>{explanation}</Text>
+        <View style={styles.stopLamp}>
+          <Icon name="hand-left" size={18} color="danger" />
+          <Text variant="label" color="textSecondary">
+            {translate('faults.detail.stopLamp')}
+          </Text>
+        </View>
+        <FaultFields fault={fault} />
+        <FreezeFrameReadings fault={fault} />
+      </ScrollView>
       {hasShareFailed && (
         <Text accessibilityRole="alert" color="danger">
           {translate('faults.share.failure')}
@@ -56,6 +58,7 @@ export function FaultDetail({ fault }: { fault: FaultEvent }): ReactElement {
       <Button
         label={translate('faults.share.button')}
         icon="share-outline"
+        style={styles.share}
         onPress={() => dispatch(faultShareRequested(fault))}
       />
     </>
@@ -63,6 +66,8 @@ export function FaultDetail({ fault }: { fault: FaultEvent }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  content: { gap: SPACING.md },
+  share: { marginBottom: SPACING.md },
   advice: { gap: SPACING.xs, padding: SPACING.lg, borderRadius: RADIUS.card },
   stopLamp: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

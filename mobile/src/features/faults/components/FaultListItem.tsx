@@ -11,6 +11,7 @@ import type { FaultEvent } from '../faultEvent';
 import { formatFaultCode } from '../faultLabels';
 import { SEVERITY_STYLES } from './severityStyles';
 import { useDayAndTimeFormatter } from './useDayAndTimeFormatter';
+import { useIsTextLarge } from './useIsTextLarge';
 
 interface FaultListItemProps {
   fault: FaultEvent;
@@ -22,6 +23,7 @@ export const FaultListItem = memo(function FaultListItem({
   onPress,
 }: FaultListItemProps): ReactElement {
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const formatDayAndTime = useDayAndTimeFormatter();
   const { tone, icon } = SEVERITY_STYLES[fault.severity];
   const { foreground, background } = TONE_COLORS[tone];
@@ -39,14 +41,19 @@ export const FaultListItem = memo(function FaultListItem({
       onPress={() => onPress(fault.id)}
     >
       <Card style={styles.row}>
-        <View
-          style={[styles.icon, { backgroundColor: colors[isActive ? background : 'surfaceMuted'] }]}
-        >
-          <Icon
-            name={isActive ? icon : 'checkmark'}
-            color={isActive ? foreground : 'textSecondary'}
-          />
-        </View>
+        {!isTextLarge && (
+          <View
+            style={[
+              styles.icon,
+              { backgroundColor: colors[isActive ? background : 'surfaceMuted'] },
+            ]}
+          >
+            <Icon
+              name={isActive ? icon : 'checkmark'}
+              color={isActive ? foreground : 'textSecondary'}
+            />
+          </View>
+        )}
         <View style={styles.texts}>
           <Text weight={isActive ? 'medium' : 'regular'}>{title}</Text>
           <View style={styles.details}>

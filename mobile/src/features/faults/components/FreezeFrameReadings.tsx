@@ -1,7 +1,8 @@
+import { METRIC_NAMES, type MetricName } from '@cabsight/contract';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SectionTitle, Text, TileRow, Touchable, ValueTile } from '@/components/ui';
+import { KeyValueList, SectionTitle, Text, TileRow, Touchable, ValueTile } from '@/components/ui';
 import { getMetricLabel } from '@/features/telemetry/metricLabels';
 import { useFormatters } from '@/hooks';
 import { translate } from '@/i18n';
@@ -11,28 +12,37 @@ import { SIZE, SPACING } from '@/theme';
 import type { FaultEvent } from '../faultEvent';
 import { getRelevantMetrics } from '../relevantMetrics';
 
-const COLLAPSED_TILE_COUNT = 3;
 /** Fits the word "temperature". */
 const MIN_TILE_WIDTH = 104;
 
+function getTileLabel(name: MetricName): string {
+  // The other short labels, such as "Oil", are ambiguous without the Dashboard's section titles.
+  return name === 'coolantC'
+    ? translate('dashboard.metrics.coolantC.shortLabel')
+    : getMetricLabel(name);
+}
+
 /** The truck's readings at the moment that `fault` began. */
-export function FreezeFrameTiles({ fault }: { fault: FaultEvent }): ReactElement | null {
+export function FreezeFrameReadings({ fault }: { fault: FaultEvent }): ReactElement | null {
   const { formatMetric } = useFormatters();
   const [isExpanded, setIsExpanded] = useState(false);
   const { freezeFrame } = fault;
   if (!freezeFrame) return null;
 
-  const metricNames = getRelevantMetrics(fault.spn, freezeFrame.metrics);
-  const shownNames = isExpanded ? metricNames : metricNames.slice(0, COLLAPSED_TILE_COUNT);
+  const { metrics } = freezeFrame;
+  const tileNames = getRelevantMetrics(fault.spn).filter((name) => metrics[name] !== null);
+  const otherNames = METRIC_NAMES.filter(
+    (name) => metrics[name] !== null && !tileNames.includes(name),
+  );
   const toggleLabel = translate(
     isExpanded ? 'faults.detail.showFewerReadings' : 'faults.detail.showAllReadings',
   );
 
   return (
-    <View>
+    <View style={styles.section}>
       <View style={styles.header}>
         <SectionTitle title={translate('faults.detail.readings')} />
-        {metricNames.length > COLLAPSED_TILE_COUNT && (
+        {otherNames.length > 0 && (
           <Touchable
             accessibilityLabel={toggleLabel}
             aria-expanded={isExpanded}
@@ -45,13 +55,13 @@ export function FreezeFrameTiles({ fault }: { fault: FaultEvent }): ReactElement
           </Touchable>
         )}
       </View>
-      {metricNames.length === 0 && (
+      {tileNames.length + otherNames.length === 0 && (
         <Text color="textSecondary">{translate('faults.detail.noReadings')}</Text>
       )}
       <TileRow minTileWidth={MIN_TILE_WIDTH}>
-        {shownNames.map((name) => {
-          const label = getMetricLabel(name);
-          const { value, unit, spokenText } = formatMetric(name, freezeFrame.metrics[name]);
+        {tileNames.map((name) => {
+          const label = getTileLabel(name);
+          const { value, unit, spokenText } = formatMetric(name, metrics[name]);
           return (
             <ValueTile
               key={name}
@@ -63,18 +73,27 @@ export function FreezeFrameTiles({ fault }: { fault: FaultEvent }): ReactElement
           );
         })}
       </TileRow>
+      {isExpanded && (
+        <KeyValueList
+          rows={otherNames.map((name) => ({
+            label: getMetricLabel(name),
+            value: formatMetric(name, metrics[name]).text,
+          }))}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  section: { gap: SPACING.sm },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: SPACING.md,
     minHeight: SIZE.touchTarget,
-    marginTop: -SPACING.sm,
+    marginVertical: -SPACING.sm,
   },
   toggle: { justifyContent: 'center' },
 });
