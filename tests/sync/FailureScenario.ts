@@ -6,6 +6,7 @@ import { HOUR_MS } from '@/lib/time';
 import { DRIVER_WITH_TRUCK, SEED_TRUCK } from '@dev/seedData';
 import { formatFrame } from '@dev/simulator/formatFrame';
 import { createTruckState, stepTruck } from '@dev/simulator/truckSimulation';
+import { getUnsyncedIds } from './compareRecords';
 import { FailingNetwork } from './FailingNetwork';
 import { buildFailurePlan } from './failurePlan';
 import { KillableApp } from './KillableApp';
@@ -55,12 +56,8 @@ export class FailureScenario {
     this.app.services.network.isOnline.emit(true);
     for (let elapsedSec = 0; elapsedSec < MAX_RECOVERY_SEC; elapsedSec += 1) {
       await this.advanceOneSecond();
-      if (this.countQueueItems() === 0 && this.network.lateRequestCount === 0) return;
+      if (getUnsyncedIds(this.app).length === 0 && this.network.lateRequestCount === 0) return;
     }
-  }
-
-  private countQueueItems() {
-    return this.app.sqliteFile.prepare('SELECT COUNT(*) FROM sync_queue').pluck().get();
   }
 
   /** The driver reopens a killed app, and signs in whenever asked to. */

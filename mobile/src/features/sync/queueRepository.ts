@@ -12,27 +12,19 @@ export interface QueueCounts {
   failedCount: number;
 }
 
-/** Readings and points never change, so they are queued once. */
-const MARK_UNSYNCED_SQL: Partial<Record<SyncEntity, string>> = {
-  trip: 'UPDATE trips SET synced = 0 WHERE id = ?',
-  fault: 'UPDATE faults SET synced = 0 WHERE id = ?',
-};
-
 /** Queues a record. The item of a changed record is replaced, even if it had failed. */
 export async function enqueueRecord(
   transaction: SqlExecutor,
   { entity, entityId }: RecordKey,
 ): Promise<void> {
-  const markUnsyncedSql = MARK_UNSYNCED_SQL[entity];
-  if (markUnsyncedSql) {
-    await transaction.runStatement(markUnsyncedSql, [entityId]);
-    // INSERT OR REPLACE would skip the delete trigger that maintains the counts.
+  // Readings and points never change. INSERT OR REPLACE would skip the counts' delete trigger.
+  if (entity === 'trip' || entity === 'fault') {
     await transaction.runStatement('DELETE FROM sync_queue WHERE entityId = ?', [entityId]);
   }
-  await transaction.runStatement(
-    'INSERT INTO sync_queue (entity, entityId) VALUES (?, ?) ON CONFLICT DO NOTHING',
-    [entity, entityId],
-  );
+  await transaction.runStatement('INSERT INTO sync_queue (entity, entityId) VALUES (?, ?)', [
+    entity,
+    entityId,
+  ]);
 }
 
 export async function getQueueCounts(reader: Pick<SqlExecutor, 'getRows'>): Promise<QueueCounts> {

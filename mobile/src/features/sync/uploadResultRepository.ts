@@ -1,19 +1,12 @@
-import type { RejectedItem, SyncBatchResponse, SyncEntity } from '@cabsight/contract';
+import type { RejectedItem, SyncBatchResponse } from '@cabsight/contract';
 
 import type { SqlExecutor } from '@/services/database/SqlConnection';
 
 import { getBackoffDelayMs } from './backoff';
 import type { BatchEntry } from './batchRepository';
 
-// Each statement finds items by queue id. A record that changed during the upload has a new queue
-// id by then, so it stays queued and unsynced.
-
-/** Points have no `synced` column: a point is synced once it has left the queue. */
-const TABLES_WITH_SYNCED: [SyncEntity, string][] = [
-  ['reading', 'readings'],
-  ['trip', 'trips'],
-  ['fault', 'faults'],
-];
+// A record that changed during the upload has a new queue id and a new revision by then. No
+// statement here matches those, so it stays queued and unsynced.
 
 function formatQueueIds(entries: BatchEntry[]): string {
   return JSON.stringify(entries.map((entry) => entry.queueId));
@@ -34,17 +27,25 @@ async function unblockPoints(transaction: SqlExecutor, accepted: BatchEntry[]): 
   return pointCount;
 }
 
-async function removeAccepted(transaction: SqlExecutor, entries: BatchEntry[]): Promise<void> {
-  for (const [entity, table] of TABLES_WITH_SYNCED) {
-    const entityEntries = entries.filter(({ item }) => item.entity === entity);
-    if (entityEntries.length === 0) continue;
-    await transaction.runStatement(
-      `UPDATE ${table} SET synced = 1 WHERE id IN (
-         SELECT entityId FROM sync_queue WHERE id IN (SELECT value FROM json_each(?))
-       )`,
-      [formatQueueIds(entityEntries)],
-    );
+/** Points have no `synced` column: a point is synced once it has left the queue. */
+async function markSynced(transaction: SqlExecutor, entries: BatchEntry[]): Promise<void> {
+  const readingIds: string[] = [];
+  for (const { item } of entries) {
+    if (item.entity === 'reading') {
+      readingIds.push(item.id);
+    } else if (item.entity !== 'tripPoint') {
+      const table = item.entity === 'trip' ? 'trips' : 'faults';
+      const sql = `UPDATE ${table} SET synced = 1 WHERE id = ? AND revision = ?`;
+      await transaction.runStatement(sql, [item.id, item.payload.revision]);
+    }
   }
+  await transaction.runStatement(
+    'UPDATE readings SET synced = 1 WHERE id IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(readingIds)],
+  );
+}
+
+async function removeItems(transaction: SqlExecutor, entries: BatchEntry[]): Promise<void> {
   await transaction.runStatement(
     'DELETE FROM sync_queue WHERE id IN (SELECT value FROM json_each(?))',
     [formatQueueIds(entries)],
@@ -113,7 +114,8 @@ export async function applyBatchResponse(
     else if (acceptedIds.has(entry.item.id)) accepted.push(entry);
     else unanswered.push(entry);
   }
-  await removeAccepted(transaction, accepted);
+  await markSynced(transaction, accepted);
+  await removeItems(transaction, accepted);
   if (unanswered.length > 0) await deferUnanswered(transaction, unanswered, nowMs);
   const unblockedCount = await unblockPoints(transaction, accepted);
   return { acceptedCount: accepted.length, unblockedCount };

@@ -49,6 +49,17 @@ describe('a trip that ends during its own upload', () => {
   });
 });
 
+it('leaves a trip unsynced if it was written, but not queued, during its upload', async () => {
+  const app = await new SyncTestApp().start();
+  const sendResponse = app.holdNextResponse();
+  await app.dispatch(tripStartRequested());
+  await app.sendFrames(12, (elapsedSec) => ({ spd: 90, odo: 1_000 + elapsedSec / 40 }));
+
+  await sendResponse();
+
+  expect(app.getRows('SELECT synced FROM trips')).toEqual([{ synced: 0 }]);
+});
+
 describe('sign-out during an upload', () => {
   async function signOutDuringUpload() {
     const { app } = await startWithReadings(450);
