@@ -14,7 +14,6 @@ import {
 } from '@/components/ui';
 import { selectProfile } from '@/features/assignment/assignmentSlice';
 import { selectAppVersion } from '@/features/device/deviceSlice';
-import { StorageBanner } from '@/features/storage/components/StorageBanner';
 import { SignOutButton } from '@/features/sync/components/SignOutButton';
 import { SyncSection } from '@/features/sync/components/SyncSection';
 import { useAppSelector, useVisibleSelector } from '@/hooks';
@@ -65,11 +64,7 @@ export function ProfileScreen(): ReactElement {
   const version = useAppSelector(selectAppVersion);
 
   return (
-    <Screen
-      titleBar={<TitleBar title={translate('sync.profile.title')} />}
-      banners={<StorageBanner />}
-      contentStyle={styles.content}
-    >
+    <Screen titleBar={<TitleBar title={translate('sync.profile.title')} />}>
       {profile ? <DriverCard profile={profile} /> : <LoadingView />}
       <SyncSection />
       {profile?.truck && <TruckSection truck={profile.truck} />}
@@ -82,8 +77,7 @@ export function ProfileScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: SPACING.sm },
-  driverCard: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  driverCard: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.lg },
   avatar: { padding: SPACING.lg, borderRadius: RADIUS.pill },
-  driverTexts: { flex: 1 },
+  driverTexts: { flexShrink: 1 },
 });

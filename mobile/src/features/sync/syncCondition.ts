@@ -1,5 +1,6 @@
 import type { RootState } from '@/app/rootReducer';
 import { selectIsOnline } from '@/features/device/deviceSlice';
+import { selectHasWriteFailed } from '@/features/storage/storageSlice';
 
 import type { FailureReason } from './backoff';
 import { selectSync } from './syncSlice';
@@ -10,6 +11,7 @@ export type SyncCondition = FailureReason | 'draining' | 'rejected' | 'pending' 
 export function selectSyncCondition(state: RootState): SyncCondition {
   const sync = selectSync(state);
   if (sync.drainedCount > 0) return 'draining';
+  if (selectHasWriteFailed(state)) return 'storage';
   if (!selectIsOnline(state)) return 'offline';
   if (sync.backoff) return sync.backoff.reason;
   if (sync.failedCount > 0) return 'rejected';

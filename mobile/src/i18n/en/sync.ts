@@ -83,7 +83,7 @@ export const sync = {
     unsyncedMessage:
       'Unsynced data stays on this phone, and reaches your fleet only when you sign in here again.',
     tripTitle: 'Your trip will end',
-    tripMessage: 'Nothing is recorded while you are signed out.',
+    tripMessage: 'Recording stops at sign-out.',
     syncFirst: 'Sync first',
     confirm: 'Sign out anyway',
   },

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { Button, Sheet } from '@/components/ui';
-import { signOutRequested } from '@/features/auth/authSlice';
+import { selectIsSigningOut, signOutRequested } from '@/features/auth/authSlice';
 import { selectActiveTrip } from '@/features/trips/tripsSlice';
 import { useAppDispatch, useVisibleSelector } from '@/hooks';
 import { translate } from '@/i18n';
@@ -14,20 +14,21 @@ export function SignOutButton(): ReactElement {
   const dispatch = useAppDispatch();
   const hasUnsyncedItems = useVisibleSelector((state) => selectUnsyncedCount(state) > 0);
   const hasActiveTrip = useVisibleSelector((state) => selectActiveTrip(state) !== null);
-  const [step, setStep] = useState<'idle' | 'confirming' | 'signingOut'>('idle');
+  const isSigningOut = useVisibleSelector(selectIsSigningOut);
+  const [isConfirming, setIsConfirming] = useState(false);
 
   function signOut(): void {
-    setStep('signingOut');
+    closeSheet();
     dispatch(signOutRequested());
   }
 
   function handlePress(): void {
-    if (hasUnsyncedItems || hasActiveTrip) setStep('confirming');
+    if (hasUnsyncedItems || hasActiveTrip) setIsConfirming(true);
     else signOut();
   }
 
   function closeSheet(): void {
-    setStep('idle');
+    setIsConfirming(false);
   }
 
   return (
@@ -36,14 +37,10 @@ export function SignOutButton(): ReactElement {
         label={translate('sync.signOut.button')}
         variant="link"
         icon="log-out-outline"
-        isLoading={step === 'signingOut'}
+        isLoading={isSigningOut}
         onPress={handlePress}
       />
-      <Sheet
-        isVisible={step === 'confirming'}
-        title={translate('sync.signOut.title')}
-        onClose={closeSheet}
-      >
+      <Sheet isVisible={isConfirming} title={translate('sync.signOut.title')} onClose={closeSheet}>
         <SignOutConfirmation
           hasActiveTrip={hasActiveTrip}
           onConfirm={signOut}

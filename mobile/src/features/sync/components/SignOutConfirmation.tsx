@@ -39,7 +39,7 @@ export function SignOutConfirmation({
           message={translate('sync.signOut.unsyncedMessage')}
         />
       )}
-      {condition !== 'pending' && <SyncSummary />}
+      {condition !== 'pending' && <SyncSummary isTitleOnly />}
       {hasActiveTrip && (
         <Banner
           tone="info"

@@ -25,7 +25,7 @@ function getAppearance(condition: SyncCondition): { tone: Tone; icon: IconName }
 }
 
 /** Says that sync is working, how far a backlog has drained, or why sync is stuck. */
-export function SyncSummary(): ReactElement {
+export function SyncSummary({ isTitleOnly = false }: { isTitleOnly?: boolean }): ReactElement {
   const sync = useVisibleSelector(selectSync);
   const condition = useVisibleSelector(selectSyncCondition);
 
@@ -36,7 +36,7 @@ export function SyncSummary(): ReactElement {
     <Banner
       {...getAppearance(condition)}
       title={translate(`sync.status.${condition}.title`)}
-      message={translate(`sync.status.${condition}.message`)}
+      message={isTitleOnly ? undefined : translate(`sync.status.${condition}.message`)}
     />
   );
 }
