@@ -57,7 +57,7 @@ describe('for an active fault', () => {
   it('shows the other readings on request', async () => {
     await app.pressButton('Show all');
 
-    expect(screen.getByLabelText('Fuel, 61 percent')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Fuel, 61%')).toBeOnTheScreen();
   });
 
   it('shows that the fault cleared', async () => {
