@@ -15,9 +15,12 @@ const extra = Constants.expoConfig?.extra as EmbeddedConfig;
 
 /** The settings of this build. */
 export const appConfig = {
-  apiUrl: extra.apiUrl,
+  /** Only a development build can lack it. */
+  get apiUrl(): string {
+    if (!extra.apiUrl) throw new Error('API_URL must be set in the environment or in mobile/.env');
+    return extra.apiUrl;
+  },
   gatewayUuids: extra.gatewayUuids,
   /** Whether the build has a Google Maps key for this platform. */
   hasMapsKey: Platform.OS === 'ios' ? extra.hasIosMapsKey : extra.hasAndroidMapsKey,
-  version: Constants.expoConfig?.version ?? '',
 };

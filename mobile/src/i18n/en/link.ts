@@ -57,15 +57,15 @@ export const link = {
     },
     notAsked: {
       title: 'Bluetooth isn’t set up',
-      advice: 'Cabsight needs it to read your truck.',
+      advice: 'Allow it to read your truck.',
     },
     denied: {
       title: 'Bluetooth permission denied',
-      advice: 'Allow it in Settings to connect to your truck.',
+      advice: 'Allow Bluetooth or Nearby devices (Location on older Android).',
     },
     off: {
       title: 'Bluetooth is off',
-      advice: 'Turn it on to connect to your truck.',
+      advice: 'Turn it on to read your truck.',
     },
     unsupported: {
       title: 'This phone has no Bluetooth LE',

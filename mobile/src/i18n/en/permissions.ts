@@ -1,6 +1,6 @@
 export const permissions = {
   title: 'Before you drive',
-  introduction: 'Your phone will ask for these now, so nothing interrupts you on the road.',
+  introduction: 'Your phone asks now, so nothing interrupts you on the road.',
   continue: 'Continue',
   bluetooth: {
     title: 'Bluetooth',
