@@ -13,6 +13,8 @@ import type { LinkProblem } from './linkState';
 /** What keeps the phone from using Bluetooth. */
 export type BluetoothProblem = 'notAsked' | 'denied' | 'off' | 'unsupported';
 
+export type LinkDiagnosis = BluetoothProblem | LinkProblem | 'connected' | 'searching';
+
 export function selectHasBluetoothPermission(state: RootState): boolean {
   return selectPermissions(state).bluetooth === 'granted';
 }
@@ -33,9 +35,7 @@ export function selectLinkConditions(state: RootState): LinkConditions {
 }
 
 /** Returns the one thing that the driver should know about the link, the phone's problems first. */
-export function selectLinkDiagnosis(
-  state: RootState,
-): BluetoothProblem | LinkProblem | 'connected' | 'searching' {
+export function selectLinkDiagnosis(state: RootState): LinkDiagnosis {
   const { status, problem } = selectConnection(state);
   if (status === 'connected') return 'connected';
   return selectBluetoothProblem(state) ?? problem ?? 'searching';

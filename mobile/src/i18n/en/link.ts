@@ -17,6 +17,11 @@ export const link = {
     justNow: 'Just now',
   },
   setUp: 'Set up',
+  permissionLabel: {
+    bluetooth: 'Bluetooth',
+    nearbyDevices: 'Nearby devices',
+    location: 'Location',
+  },
   diagnosis: {
     connected: {
       title: 'Your truck is sending data',
@@ -61,7 +66,7 @@ export const link = {
     },
     denied: {
       title: 'Bluetooth permission denied',
-      advice: 'Allow Bluetooth or Nearby devices (Location on older Android).',
+      advice: 'Allow %{permission} in Settings to read your truck.',
     },
     off: {
       title: 'Bluetooth is off',

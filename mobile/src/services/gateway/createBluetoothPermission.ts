@@ -3,16 +3,14 @@ import { State, type BleManager } from 'react-native-ble-plx';
 
 import type { Permission, PermissionStatus } from '../permission';
 import { readPhoneValue, writePhoneValue } from '../phoneStorage';
+import { needsLocationToScan } from './needsLocationToScan';
 
-const ANDROID_12_API_LEVEL = 31;
 const WAS_ASKED_KEY = 'bluetooth.wasPermissionAsked';
 
 function getAndroidPermissions(): AndroidPermission[] {
   const { ACCESS_FINE_LOCATION, BLUETOOTH_CONNECT, BLUETOOTH_SCAN } =
     PermissionsAndroid.PERMISSIONS;
-  return Number(Platform.Version) >= ANDROID_12_API_LEVEL
-    ? [BLUETOOTH_SCAN, BLUETOOTH_CONNECT]
-    : [ACCESS_FINE_LOCATION];
+  return needsLocationToScan() ? [ACCESS_FINE_LOCATION] : [BLUETOOTH_SCAN, BLUETOOTH_CONNECT];
 }
 
 async function getAndroidStatus(wasAsked: boolean): Promise<PermissionStatus> {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { RenderedApp } from '@tests/support/RenderedApp';
 
@@ -31,12 +32,22 @@ describe('with Bluetooth off', () => {
 describe('with the permission denied', () => {
   beforeEach(async () => {
     app = new RenderedApp();
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
     app.services.gateway.permission.status = 'denied';
     await app.start();
   });
 
   it('names the problem', () => {
     expect(screen.getByText('Bluetooth permission denied')).toBeVisible();
+  });
+
+  it("names the permission as the phone's Settings app does", () => {
+    const expectedText = Platform.select({
+      ios: /Allow Bluetooth/,
+      android: /Allow Nearby devices/,
+    });
+
+    expect(screen.getByText(expectedText)).toBeVisible();
   });
 
   it("opens the app's settings", async () => {

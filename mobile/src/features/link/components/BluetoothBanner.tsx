@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui';
 import { useVisibleSelector } from '@/hooks';
-import { translate } from '@/i18n';
 
 import { selectBluetoothProblem } from '../linkSelectors';
+import { describeDiagnosis } from './describeDiagnosis';
 import { useBluetoothAction } from './useBluetoothAction';
 
 export function BluetoothBanner(): ReactElement | null {
@@ -12,13 +12,14 @@ export function BluetoothBanner(): ReactElement | null {
   const action = useBluetoothAction(problem);
   if (!problem) return null;
 
+  const { title, advice } = describeDiagnosis(problem);
   return (
     <Banner
       isFullWidth
       tone="warning"
       icon="bluetooth"
-      title={translate(`link.diagnosis.${problem}.title`)}
-      message={translate(`link.diagnosis.${problem}.advice`)}
+      title={title}
+      message={advice}
       action={action}
     />
   );

@@ -9,6 +9,7 @@ import { SPACING } from '@/theme';
 
 import { selectBluetoothProblem, selectLinkDiagnosis } from '../linkSelectors';
 import { linkRetryRequested, selectConnection } from '../linkSlice';
+import { describeDiagnosis } from './describeDiagnosis';
 import { useBluetoothAction } from './useBluetoothAction';
 
 /** What is wrong with the link, what to try, and the facts that the fleet's support asks for. */
@@ -17,7 +18,7 @@ export function ConnectionDetails(): ReactElement {
   const { formatDayAndTime } = useFormatters();
   const truck = useAppSelector(selectAssignedTruck);
   const { status, lastDataAt, isConnecting } = useVisibleSelector(selectConnection);
-  const diagnosis = useVisibleSelector(selectLinkDiagnosis);
+  const { title, advice } = describeDiagnosis(useVisibleSelector(selectLinkDiagnosis));
   const bluetoothProblem = useVisibleSelector(selectBluetoothProblem);
   const bluetoothAction = useBluetoothAction(bluetoothProblem);
 
@@ -29,8 +30,8 @@ export function ConnectionDetails(): ReactElement {
   return (
     <>
       <View style={styles.diagnosis}>
-        <Text variant="heading">{translate(`link.diagnosis.${diagnosis}.title`)}</Text>
-        <Text color="textSecondary">{translate(`link.diagnosis.${diagnosis}.advice`)}</Text>
+        <Text variant="heading">{title}</Text>
+        <Text color="textSecondary">{advice}</Text>
       </View>
       <KeyValueList
         rows={[
