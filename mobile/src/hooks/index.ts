@@ -1,4 +1,6 @@
 export { useAppDispatch, useAppSelector } from './storeHooks';
+export { useCurrentMinuteMs } from './useCurrentMinuteMs';
+export { useDayAndTimeFormatter } from './useDayAndTimeFormatter';
 export { useFormatters } from './useFormatters';
 export { useIsMotionReduced } from './useIsMotionReduced';
 export { useVisibleSelector } from './useVisibleSelector';

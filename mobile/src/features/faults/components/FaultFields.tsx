@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { KeyValueList, type KeyValueRow } from '@/components/ui';
+import { useDayAndTimeFormatter } from '@/hooks';
 import { translate } from '@/i18n';
 
 import type { FaultEvent } from '../faultEvent';
 import { formatFaultCode, formatReporter } from '../faultLabels';
-import { useDayAndTimeFormatter } from './useDayAndTimeFormatter';
 
 export function FaultFields({ fault }: { fault: FaultEvent }): ReactElement {
   const formatDayAndTime = useDayAndTimeFormatter();

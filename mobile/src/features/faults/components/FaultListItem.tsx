@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon, Text, Touchable } from '@/components/ui';
+import { useDayAndTimeFormatter } from '@/hooks';
 import { translate } from '@/i18n';
 import { joinPhrases } from '@/lib/joinPhrases';
 import { RADIUS, SPACING, TONE_COLORS, useTheme } from '@/theme';
@@ -10,7 +11,6 @@ import { describeFault } from '../descriptions/describeFault';
 import type { FaultEvent } from '../faultEvent';
 import { formatFaultCode } from '../faultLabels';
 import { SEVERITY_STYLES } from './severityStyles';
-import { useDayAndTimeFormatter } from './useDayAndTimeFormatter';
 import { useIsTextLarge } from './useIsTextLarge';
 
 interface FaultListItemProps {

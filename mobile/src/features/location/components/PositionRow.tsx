@@ -3,10 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { RootState } from '@/app/rootReducer';
 import { Button, Text } from '@/components/ui';
-import { useDayAndTimeFormatter } from '@/features/faults/components/useDayAndTimeFormatter';
 import { isStale } from '@/features/telemetry/samples';
 import { selectIsTripActive } from '@/features/trips/tripsSlice';
-import { useAppDispatch, useFormatters, useVisibleSelector } from '@/hooks';
+import { useAppDispatch, useDayAndTimeFormatter, useFormatters, useVisibleSelector } from '@/hooks';
 import { translate } from '@/i18n';
 import { SPACING } from '@/theme';
 

@@ -1,13 +1,9 @@
-import { useFormatters, useVisibleSelector } from '@/hooks';
-import { MINUTE_MS } from '@/lib/time';
-
-function getCurrentMinuteMs(): number {
-  return Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
-}
+import { useCurrentMinuteMs } from './useCurrentMinuteMs';
+import { useFormatters } from './useFormatters';
 
 /** Renders its caller once a minute, so that "Today" becomes "Yesterday" on a mounted screen. */
 export function useDayAndTimeFormatter(): (timestampMs: number) => string {
   const { formatDayAndTime } = useFormatters();
-  const nowMs = useVisibleSelector(getCurrentMinuteMs);
+  const nowMs = useCurrentMinuteMs();
   return (timestampMs) => formatDayAndTime(timestampMs, nowMs);
 }
