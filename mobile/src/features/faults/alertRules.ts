@@ -8,8 +8,13 @@ const SHARED_SOUND_MS = 10 * SECOND_MS;
 const RETURN_SILENCE_MS = 30 * MINUTE_MS;
 const REPEAT_AFTER_MS = 15 * MINUTE_MS;
 
-/** The time of each pair's last sound, by code key. */
-export type SoundTimes = Readonly<Record<string, number>>;
+interface Sound {
+  timeMs: number;
+  isCritical: boolean;
+}
+
+/** The sound that each pair last made or shared, by code key. */
+export type LastSounds = Readonly<Record<string, Sound>>;
 
 export interface AlertCandidates {
   raisedFaults: FaultEvent[];
@@ -25,7 +30,7 @@ export interface FaultAlert {
 interface AlertPlan {
   /** Most severe first. At most one alert has a sound. */
   alerts: FaultAlert[];
-  soundTimes: SoundTimes;
+  lastSounds: LastSounds;
 }
 
 /** A time in the future, left by a clock that was set back, suppresses nothing. */
@@ -38,44 +43,50 @@ export function isRepeatAlertDue(fault: FaultEvent, nowMs: number): boolean {
 }
 
 /** True if a push message or a repeat alert for `code` would duplicate its last alert. */
-export function hasRecentSound(soundTimes: SoundTimes, code: FaultCode, nowMs: number): boolean {
-  return isWithin(REPEAT_AFTER_MS, soundTimes[formatCodeKey(code)], nowMs);
+export function hasRecentSound(lastSounds: LastSounds, code: FaultCode, nowMs: number): boolean {
+  return isWithin(REPEAT_AFTER_MS, lastSounds[formatCodeKey(code)]?.timeMs, nowMs);
+}
+
+/** A critical fault shares only a critical sound, since a silenced phone plays no other. */
+function findSharedSound(
+  lastSounds: LastSounds,
+  fault: FaultEvent,
+  nowMs: number,
+): Sound | undefined {
+  return Object.values(lastSounds)
+    .filter((sound) => sound.isCritical || fault.severity !== 'critical')
+    .find((sound) => isWithin(SHARED_SOUND_MS, sound.timeMs, nowMs));
+}
+
+function getChannel(fault: FaultEvent, { hasSound }: { hasSound: boolean }): NotificationChannel {
+  if (fault.severity === 'critical') return hasSound ? 'criticalFault' : 'silentCriticalFault';
+  return hasSound ? 'fault' : 'silentFault';
 }
 
 /** Chooses the channel of each alert that one frame or push message causes. */
 export function planAlerts(
   { raisedFaults, repeatFaults }: AlertCandidates,
-  previousSoundTimes: SoundTimes,
+  previousSounds: LastSounds,
   nowMs: number,
 ): AlertPlan {
-  const soundTimes = Object.fromEntries(
-    Object.entries(previousSoundTimes).filter(([, timeMs]) =>
+  const lastSounds = Object.fromEntries(
+    Object.entries(previousSounds).filter(([, { timeMs }]) =>
       isWithin(RETURN_SILENCE_MS, timeMs, nowMs),
     ),
   );
-  const dueRepeats = repeatFaults.filter((fault) => !hasRecentSound(soundTimes, fault, nowMs));
+  const dueRepeats = repeatFaults.filter((fault) => !hasRecentSound(lastSounds, fault, nowMs));
   const faults = [...raisedFaults, ...dueRepeats].sort(compareBySeverity);
-
-  // A critical fault never shares an earlier sound.
-  let sharedSoundAtMs =
-    faults[0]?.severity === 'critical'
-      ? undefined
-      : Object.values(soundTimes).find((timeMs) => isWithin(SHARED_SOUND_MS, timeMs, nowMs));
 
   const alerts: FaultAlert[] = [];
   for (const fault of faults) {
     const codeKey = formatCodeKey(fault);
     const isCritical = fault.severity === 'critical';
-    let channel: NotificationChannel = 'silentFault';
+    const isSilentReturn = !isCritical && codeKey in lastSounds;
+    const sharedSound = findSharedSound(lastSounds, fault, nowMs);
+    const hasSound = !isSilentReturn && !sharedSound;
 
-    if (isCritical || !(codeKey in soundTimes)) {
-      if (sharedSoundAtMs === undefined) {
-        channel = isCritical ? 'criticalFault' : 'fault';
-        sharedSoundAtMs = nowMs;
-      }
-      soundTimes[codeKey] = sharedSoundAtMs;
-    }
-    alerts.push({ fault, channel });
+    if (!isSilentReturn) lastSounds[codeKey] = sharedSound ?? { timeMs: nowMs, isCritical };
+    alerts.push({ fault, channel: getChannel(fault, { hasSound }) });
   }
-  return { alerts, soundTimes };
+  return { alerts, lastSounds };
 }

@@ -49,7 +49,7 @@ function* handlePushMessage(
 ): SagaGenerator<void> {
   const nowMs = Date.now();
   if (message.truckId !== context.truck.id) return;
-  if (hasRecentSound(state.soundTimes, message, nowMs)) return;
+  if (hasRecentSound(state.lastSounds, message, nowMs)) return;
 
   const fault = createPushedFault(context, message, nowMs);
   yield* commitUpdate(context, state, applyPushedFault(state.tracker, fault), nowMs);
@@ -72,9 +72,9 @@ function* handleAction(
 }
 
 function* restoreFaults(context: TruckContext, state: RecorderState): SagaGenerator<void> {
-  const { faults, soundTimes } = yield* call(readStoredFaults, context);
+  const { faults, lastSounds } = yield* call(readStoredFaults, context);
   const nowMs = Date.now();
-  state.soundTimes = { ...soundTimes, ...state.soundTimes };
+  state.lastSounds = { ...lastSounds, ...state.lastSounds };
   yield* commitUpdate(context, state, applyStoredFaults(state.tracker, faults, nowMs), nowMs);
   yield* put(activeFaultsChanged(getTrackedFaults(state.tracker)));
 }

@@ -5,7 +5,7 @@ import { getValue, setValue } from '@/features/storage/keyValueRepository';
 import { saveRecords } from '@/features/sync/saveRecords';
 import { MINUTE_MS, SECOND_MS } from '@/lib/time';
 
-import type { SoundTimes } from './alertRules';
+import type { LastSounds } from './alertRules';
 import type { FaultEvent } from './faultEvent';
 import { getActiveFaults, upsertFault } from './faultRepository';
 import { getTrackedFaults } from './faultTracker';
@@ -17,7 +17,7 @@ export const STORAGE_RETRY_MS = 5 * SECOND_MS;
 
 /** What the alert rules need after a restart, apart from the `faults` table. */
 interface StoredAlerts {
-  soundTimes: SoundTimes;
+  lastSounds: LastSounds;
   pushOnlyFaults: FaultEvent[];
 }
 
@@ -28,12 +28,12 @@ function getAlertsKey(truckId: string): string {
 export async function readStoredFaults({
   database,
   truck,
-}: TruckContext): Promise<{ faults: FaultEvent[]; soundTimes: SoundTimes }> {
+}: TruckContext): Promise<{ faults: FaultEvent[]; lastSounds: LastSounds }> {
   const activeFaults = await getActiveFaults(database, truck.id);
   const alerts = await getValue<StoredAlerts>(database, getAlertsKey(truck.id));
   return {
     faults: [...activeFaults, ...(alerts?.pushOnlyFaults ?? [])],
-    soundTimes: alerts?.soundTimes ?? {},
+    lastSounds: alerts?.lastSounds ?? {},
   };
 }
 
@@ -61,7 +61,7 @@ export function* saveFaults(
     ...unsavedFaults.filter((fault) => fault.state === 'active'),
   ];
   const alerts: StoredAlerts = {
-    soundTimes: state.soundTimes,
+    lastSounds: state.lastSounds,
     pushOnlyFaults: getTrackedFaults(state.tracker).filter((fault) => fault.isPushOnly),
   };
 

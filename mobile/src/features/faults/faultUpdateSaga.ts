@@ -32,8 +32,8 @@ function* raiseAlerts(
   update: FaultUpdate,
   nowMs: number,
 ): SagaGenerator<void> {
-  const { alerts, soundTimes } = planAlerts(update, state.soundTimes, nowMs);
-  state.soundTimes = soundTimes;
+  const { alerts, lastSounds } = planAlerts(update, state.lastSounds, nowMs);
+  state.lastSounds = lastSounds;
 
   for (const alert of alerts) {
     yield* fork(tryShowNotification, services.notifications, buildFaultNotification(alert));

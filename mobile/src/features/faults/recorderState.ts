@@ -1,11 +1,11 @@
-import type { SoundTimes } from './alertRules';
+import type { LastSounds } from './alertRules';
 import type { FaultEvent } from './faultEvent';
 import { EMPTY_TRACKER, type FaultTracker } from './faultTracker';
 
 /** The working state of `recordFaults`. It changes with every frame, so it stays out of Redux. */
 export interface RecorderState {
   tracker: FaultTracker;
-  soundTimes: SoundTimes;
+  lastSounds: LastSounds;
   /** The clock's second at which the store last received the active faults. */
   publishedAtSec: number;
   /** The faults that differ from their SQLite row, by id. */
@@ -17,7 +17,7 @@ export interface RecorderState {
 export function createRecorderState(): RecorderState {
   return {
     tracker: EMPTY_TRACKER,
-    soundTimes: {},
+    lastSounds: {},
     publishedAtSec: 0,
     unsavedFaults: new Map(),
     saveAttemptedAtMs: 0,

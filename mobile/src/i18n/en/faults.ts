@@ -62,6 +62,10 @@ export const faults = {
       name: 'Critical faults',
       description: 'Faults that mean stop as soon as it is safe. These sound at alarm volume.',
     },
+    silentCriticalFault: {
+      name: 'More critical faults',
+      description: 'Critical faults that arrive just after another has sounded.',
+    },
     fault: { name: 'Other faults', description: 'Faults to have checked or to mention.' },
     silentFault: {
       name: 'Faults without a sound',

@@ -3,7 +3,8 @@ import type { Unsubscribe } from '@/lib/subscription';
 import type { Permission } from '../permission';
 
 /** Decides a notification's sound and urgency. `account` is for session and assignment changes. */
-export type NotificationChannel = 'criticalFault' | 'fault' | 'silentFault' | 'account';
+export type NotificationChannel =
+  'criticalFault' | 'silentCriticalFault' | 'fault' | 'silentFault' | 'account';
 
 export interface LocalNotification {
   /** A notification replaces an earlier one with the same id. */

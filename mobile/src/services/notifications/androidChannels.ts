@@ -27,6 +27,7 @@ const CHANNEL_SETTINGS: Record<NotificationChannel, Omit<NotificationChannelInpu
     enableVibrate: true,
     vibrationPattern: CRITICAL_VIBRATION_MS,
   },
+  silentCriticalFault: { importance: AndroidImportance.HIGH, sound: null },
   fault: { importance: AndroidImportance.HIGH, enableVibrate: true },
   silentFault: { importance: AndroidImportance.LOW, sound: null },
   account: { importance: AndroidImportance.DEFAULT },

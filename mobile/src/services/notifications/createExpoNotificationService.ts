@@ -18,6 +18,7 @@ const ANDROID_SOUND_INTERVAL_MS = 1_500;
 /** iOS reads `sound` and `interruptionLevel`. Android 7, which has no channels, reads `priority`. */
 const CHANNEL_CONTENT: Record<NotificationChannel, Notifications.NotificationContentInput> = {
   criticalFault: { sound: true, interruptionLevel: 'timeSensitive', priority: 'max' },
+  silentCriticalFault: { sound: false, interruptionLevel: 'timeSensitive', priority: 'max' },
   fault: { sound: true, interruptionLevel: 'active', priority: 'high' },
   silentFault: { sound: false, interruptionLevel: 'passive', priority: 'low' },
   account: { sound: true, interruptionLevel: 'active', priority: 'default' },

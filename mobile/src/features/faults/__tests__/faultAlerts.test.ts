@@ -86,15 +86,30 @@ describe('faults at key-on', () => {
     expect(getSoundChannels(app)).toEqual(['criticalFault']);
   });
 
+  it('post a second critical fault of one frame as critical', async () => {
+    await app.sendFrame({ dtc: [WARNING_DTC, CRITICAL_DTC, OTHER_CRITICAL_DTC] });
+
+    expect(getAlertChannels(app)).toEqual(['criticalFault', 'silentCriticalFault', 'silentFault']);
+  });
+
+  it('do not silence a critical fault 1 s after a non-critical sound', async () => {
+    await app.sendFrames(1, { dtc: [WARNING_DTC] });
+
+    await app.sendFrame({ dtc: [WARNING_DTC, CRITICAL_DTC] });
+
+    expect(getSoundChannels(app)).toEqual(['fault', 'criticalFault']);
+  });
+
   it.each([
-    ['fault', WARNING_DTC],
-    ['criticalFault', OTHER_CRITICAL_DTC],
-  ])('do not silence a critical fault 1 s after a sound on %s', async (channel, firstDtc) => {
-    await app.sendFrames(1, { dtc: [firstDtc] });
+    [1, 'silentCriticalFault'],
+    [9, 'silentCriticalFault'],
+    [10, 'criticalFault'],
+  ])('post a critical fault %i s after a critical sound on %s', async (gapSec, channel) => {
+    await app.sendFrames(gapSec, { dtc: [CRITICAL_DTC] });
 
-    await app.sendFrame({ dtc: [firstDtc, CRITICAL_DTC] });
+    await app.sendFrame({ dtc: [CRITICAL_DTC, OTHER_CRITICAL_DTC] });
 
-    expect(getSoundChannels(app)).toEqual([channel, 'criticalFault']);
+    expect(getAlertChannels(app)).toEqual(['criticalFault', channel]);
   });
 });
 

@@ -16,7 +16,7 @@ export function getAlertChannels(app) {
 }
 
 export function getSoundChannels(app) {
-  return getAlertChannels(app).filter((channel) => channel !== 'silentFault');
+  return getAlertChannels(app).filter((channel) => !channel.startsWith('silent'));
 }
 
 export function getFaultRows(app) {

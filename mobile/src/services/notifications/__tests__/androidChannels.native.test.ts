@@ -32,8 +32,11 @@ it.each(['criticalFault', 'fault', 'account'])('leaves %s the default sound', as
   expect(channels[id]).not.toHaveProperty('sound');
 });
 
-it('gives silent faults a channel without sound', async () => {
-  const { silentFault } = await getCreatedChannels();
+it.each([
+  ['silentCriticalFault', 'HIGH'],
+  ['silentFault', 'LOW'],
+])('gives %s no sound at %s importance', async (id, importance) => {
+  const channels = await getCreatedChannels();
 
-  expect(silentFault).toMatchObject({ importance: AndroidImportance.LOW, sound: null });
+  expect(channels[id]).toMatchObject({ importance: AndroidImportance[importance], sound: null });
 });

@@ -66,6 +66,7 @@ describe('showNotification', () => {
 
   it.each([
     ['criticalFault', true, 'timeSensitive'],
+    ['silentCriticalFault', false, 'timeSensitive'],
     ['fault', true, 'active'],
     ['silentFault', false, 'passive'],
     ['account', true, 'active'],
@@ -140,7 +141,7 @@ describe('permission', () => {
 
     await createExpoNotificationService().permission.request();
 
-    expect(channelCountAtPrompt).toBe(Platform.select({ android: 4, ios: 0 }));
+    expect(channelCountAtPrompt).toBe(Platform.select({ android: 5, ios: 0 }));
   });
 });
 
