@@ -6,13 +6,14 @@ import type { Unsubscribe } from '@/lib/subscription';
 
 import type { PermissionStatus } from '../permission';
 import { createAndroidChannels } from './androidChannels';
+import { dismissExcessNotifications } from './dismissExcessNotifications';
 import type {
   LocalNotification,
   NotificationChannel,
   NotificationService,
 } from './NotificationService';
 
-/** Android mutes a sound within 1 s of the app's previous one. The rest is a margin. */
+/** Android's `AlertRateLimiter` mutes a sound within 1 s of the app's last. The rest is a margin. */
 const ANDROID_SOUND_INTERVAL_MS = 1_500;
 
 /** iOS reads `sound` and `interruptionLevel`. Android 7, which has no channels, reads `priority`. */
@@ -60,7 +61,7 @@ export function createExpoNotificationService(): NotificationService {
   const channelSetup = isAndroid
     ? createAndroidChannels().catch((error) => logError('Creating the channels failed', error))
     : Promise.resolve();
-  let lastOrdinarySoundAtMs = 0;
+  let lastNonCriticalSoundAtMs = 0;
 
   Notifications.setNotificationHandler({
     // In the foreground the app shows its own alert. A silent notification stays silent.
@@ -73,16 +74,19 @@ export function createExpoNotificationService(): NotificationService {
     handleError: (id, error) => logError(`Presenting notification "${id}" failed`, error),
   });
 
-  /** Posts a critical notification a second time if Android may have muted the first. */
-  function repeatIfMuted(notification: LocalNotification): void {
-    if (!isAndroid || Math.abs(Date.now() - lastOrdinarySoundAtMs) >= ANDROID_SOUND_INTERVAL_MS) {
-      return;
-    }
+  /**
+   * Posts a critical notification again when the previous sound's interval ends. If the first post
+   * did sound, Android mutes this one. The first post cannot wait, since timers may be suspended.
+   */
+  function scheduleRepost(notification: LocalNotification): void {
+    const remainingMs = ANDROID_SOUND_INTERVAL_MS - Math.abs(Date.now() - lastNonCriticalSoundAtMs);
+    if (!isAndroid || remainingMs <= 0) return;
+
     setTimeout(() => {
       postNotification(notification).catch((error) =>
-        logError(`Repeating notification "${notification.id}" failed`, error),
+        logError(`Reposting notification "${notification.id}" failed`, error),
       );
-    }, ANDROID_SOUND_INTERVAL_MS);
+    }, remainingMs);
   }
 
   return {
@@ -99,11 +103,12 @@ export function createExpoNotificationService(): NotificationService {
     async showNotification(notification) {
       await channelSetup;
       if (notification.channel === 'criticalFault') {
-        repeatIfMuted(notification);
+        scheduleRepost(notification);
       } else if (CHANNEL_CONTENT[notification.channel].sound) {
-        lastOrdinarySoundAtMs = Date.now();
+        lastNonCriticalSoundAtMs = Date.now();
       }
       await postNotification(notification);
+      if (isAndroid) await dismissExcessNotifications();
     },
 
     watchTaps,

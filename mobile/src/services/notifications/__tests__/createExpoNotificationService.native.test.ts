@@ -7,8 +7,10 @@ jest.mock('expo-notifications', () => ({
   ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
+  getPresentedNotificationsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
@@ -28,6 +30,29 @@ function getRequests() {
   return library.scheduleNotificationAsync.mock.calls.map(([request]) => request);
 }
 
+/** Applies Android's limit of one sound a second, and returns the ids that sounded. */
+function recordAudibleIds() {
+  const audibleIds = [];
+  let lastSoundAtMs = 0;
+  library.scheduleNotificationAsync.mockImplementation(async ({ identifier, content }) => {
+    const isRateLimited = Platform.OS === 'android' && Date.now() - lastSoundAtMs < 1_000;
+    if (!content.sound || isRateLimited) return;
+    lastSoundAtMs = Date.now();
+    audibleIds.push(identifier);
+  });
+  return audibleIds;
+}
+
+/** Presents `shown-0` and up, oldest first. */
+function presentNotifications(notificationCount, trigger) {
+  library.getPresentedNotificationsAsync.mockResolvedValue(
+    Array.from({ length: notificationCount }, (_, index) => ({
+      date: index,
+      request: { identifier: `shown-${index}`, trigger },
+    })),
+  );
+}
+
 /** Like the native module, stores the response and then emits it. */
 function tapNotification(identifier) {
   lastResponse = { notification: { request: { identifier } } };
@@ -41,6 +66,7 @@ beforeEach(() => {
   responseListeners.clear();
   lastResponse = null;
 
+  library.getPresentedNotificationsAsync.mockResolvedValue([]);
   library.setNotificationChannelAsync.mockImplementation(async (id, settings) => {
     await Promise.resolve();
     channels.set(id, settings);
@@ -99,6 +125,47 @@ describe('showNotification', () => {
     expect(getRequests().filter((request) => request.identifier === 'criticalFault')).toHaveLength(
       count,
     );
+  });
+
+  it.each([0, 900, 1_000, 1_400, 1_500])(
+    'sounds a critical fault once %i ms after another sound',
+    async (gapMs) => {
+      const audibleIds = recordAudibleIds();
+      const service = createExpoNotificationService();
+      await service.showNotification(buildNotification('fault'));
+      await jest.advanceTimersByTimeAsync(gapMs);
+
+      await service.showNotification(buildNotification('criticalFault'));
+      await jest.runAllTimersAsync();
+
+      expect(audibleIds).toEqual(['fault', 'criticalFault']);
+    },
+  );
+
+  it.each(['fault', 'silentFault'])(
+    'on Android dismisses the oldest of 13 on %s',
+    async (channelId) => {
+      presentNotifications(13, { channelId });
+
+      await createExpoNotificationService().showNotification(buildNotification('fault'));
+
+      expect(library.dismissNotificationAsync.mock.calls).toEqual(
+        Platform.select({ android: [['shown-0']], ios: [] }),
+      );
+    },
+  );
+
+  it.each([
+    { channelId: 'criticalFault' },
+    { channelId: 'silentCriticalFault' },
+    { channelId: 'account' },
+    null,
+  ])('dismisses no notification whose trigger is %j', async (trigger) => {
+    presentNotifications(13, trigger);
+
+    await createExpoNotificationService().showNotification(buildNotification('fault'));
+
+    expect(library.dismissNotificationAsync).not.toHaveBeenCalled();
   });
 
   it('lets a notification sound in the foreground', async () => {
