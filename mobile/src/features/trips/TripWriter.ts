@@ -48,7 +48,8 @@ export class TripWriter {
 
   /** Writes trips, points and `state` in one transaction, so that they agree after a restart. */
   *writeChanges(state: RecorderState, activeTrip: Trip | null, nowMs: number): SagaGenerator<void> {
-    const { endedTrips } = this;
+    // More can be added while the transaction runs.
+    const endedTrips = this.endedTrips.slice();
     const points = this.points.slice(0, MAX_POINTS_PER_WRITE);
     const trips = activeTrip ? [...endedTrips, activeTrip] : endedTrips;
     const isNewTrip = activeTrip !== null && activeTrip.id !== this.lastQueued?.tripId;
@@ -68,7 +69,7 @@ export class TripWriter {
     if (!isSaved) return;
 
     this.savedState = state;
-    this.endedTrips = [];
+    this.endedTrips = this.endedTrips.slice(endedTrips.length);
     this.points = this.points.slice(points.length);
     if (activeTrip && shouldQueueActiveTrip)
       this.lastQueued = { tripId: activeTrip.id, atMs: nowMs };

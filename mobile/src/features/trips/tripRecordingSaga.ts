@@ -1,15 +1,9 @@
-import { freeze, type Action } from '@reduxjs/toolkit';
-import { buffers } from 'redux-saga';
-import { call, put, select, take, type SagaGenerator } from 'typed-redux-saga';
+import { freeze } from '@reduxjs/toolkit';
+import { buffers, type Task } from 'redux-saga';
+import { call, fork, put, select, take, type SagaGenerator } from 'typed-redux-saga';
 
 import type { SessionContext, TruckContext } from '@/app/sagaContext';
-import { clockTicked } from '@/features/clock/clockActions';
-import { frameReceived } from '@/features/link/linkSlice';
-import {
-  gpsFixReceived,
-  phonePositionAccepted,
-  truckPositionRestored,
-} from '@/features/location/locationSlice';
+import { phonePositionAccepted, truckPositionRestored } from '@/features/location/locationSlice';
 import { consumeActions } from '@/lib/consumeActions';
 import { logError } from '@/lib/logError';
 
@@ -19,6 +13,7 @@ import type { RecorderState } from './rules/recorderState';
 import type { TripEvent } from './rules/tripEvent';
 import { getActiveTotals } from './rules/tripProgress';
 import type { RoutePoint, Trip, TripTotals } from './trip';
+import { EVENT_ACTION_TYPES, toTripEvent } from './tripEventActions';
 import { getActiveTrip } from './tripRepository';
 import { loadRecording, saveTripAsEnded } from './tripRestoreSaga';
 import {
@@ -27,20 +22,10 @@ import {
   selectActiveTrip,
   selectRoute,
   tripEnded,
-  tripEndRequested,
   tripStarted,
-  tripStartRequested,
   tripUpdated,
 } from './tripsSlice';
 import { TripWriter } from './TripWriter';
-
-const EVENT_ACTION_TYPES = [
-  frameReceived.type,
-  gpsFixReceived.type,
-  clockTicked.type,
-  tripStartRequested.type,
-  tripEndRequested.type,
-];
 
 interface Recording {
   readonly context: TruckContext;
@@ -48,19 +33,7 @@ interface Recording {
   state: RecorderState;
   /** The id of the active trip, or else of the next one. */
   tripId: string;
-}
-
-function toTripEvent(action: Action): TripEvent {
-  if (frameReceived.match(action)) {
-    return { type: 'frame', phoneTimeMs: action.payload.receivedAtMs, frame: action.payload };
-  }
-  if (gpsFixReceived.match(action)) {
-    return { type: 'fix', phoneTimeMs: action.payload.nowMs, fix: action.payload.fix };
-  }
-  if (clockTicked.match(action)) return { type: 'tick', phoneTimeMs: action.payload.nowMs };
-  if (tripStartRequested.match(action)) return { type: 'start', phoneTimeMs: action.payload.nowMs };
-  if (tripEndRequested.match(action)) return { type: 'end', phoneTimeMs: action.payload.nowMs };
-  throw new Error(`action.type must be one of EVENT_ACTION_TYPES, got "${action.type}"`);
+  writeTask?: Task;
 }
 
 function buildTrip({ context, tripId }: Recording, totals: TripTotals): Trip {
@@ -77,6 +50,14 @@ function* recordPoints({ writer, tripId }: Recording, points: RoutePoint[]): Sag
   writer.addPoints(points.map((point) => ({ ...point, tripId })));
   // Immer does not walk an array that is already frozen.
   yield* put(routeUpdated(freeze(extendRoute(yield* select(selectRoute), points))));
+}
+
+/** Runs beside the event loop, so that a slow disk does not hold up the live totals. */
+function* writeDueChanges(recording: Recording): SagaGenerator<void> {
+  const { writer } = recording;
+  do {
+    yield* writer.writeChanges(recording.state, buildActiveTrip(recording), Date.now());
+  } while (writer.isWriteDue(recording.state, Date.now()));
 }
 
 function* handleEvent(recording: Recording, event: TripEvent): SagaGenerator<void> {
@@ -104,8 +85,8 @@ function* handleEvent(recording: Recording, event: TripEvent): SagaGenerator<voi
   }
   if (points) yield* recordPoints(recording, points);
 
-  if (writer.isWriteDue(state, event.phoneTimeMs)) {
-    yield* writer.writeChanges(state, buildActiveTrip(recording), event.phoneTimeMs);
+  if (!recording.writeTask?.isRunning() && writer.isWriteDue(state, Date.now())) {
+    recording.writeTask = yield* fork(writeDueChanges, recording);
   }
 }
 

@@ -6,7 +6,7 @@ export const trips = {
   loadError: 'Trips are not being recorded',
   loadErrorHint: 'Cabsight cannot use this phone’s storage, and keeps trying. Free up some space.',
   noActiveTrip: 'No active trip',
-  autoStartHint: 'A trip starts by itself after 30 seconds of driving.',
+  autoStartHint: 'A trip starts by itself once you are driving.',
 
   distance: 'Distance',
   duration: 'Duration',

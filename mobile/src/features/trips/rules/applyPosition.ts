@@ -3,7 +3,7 @@ import type { Position } from '@/lib/position';
 
 import { getActivity, getFreshValue, isDrivingSpeed } from './activity';
 import { applyGpsSegment } from './distance';
-import { countDistance } from './driveTime';
+import { countActivity, countDistance } from './driveTime';
 import { POINT_INTERVAL_MS, samplePoint } from './pointSampling';
 import { extendTrack, type Motion } from './track';
 import type { TripProgress } from './tripProgress';
@@ -46,8 +46,13 @@ export function applyPosition(
   if (!isAccepted) return { progress: next, position: null };
 
   if (segment) next.distance = applyGpsSegment(next.distance, segment);
-  if (segment && gatewaySpeedKph === null) {
-    next.driveTime = countDistance(next.driveTime, segment.lengthKm, timestampMs);
+  // After a last speed of 8 km/h or less, the gateway's silence means that the truck is parked.
+  const isDriving = gatewaySpeedKph === null || isDrivingSpeed(gatewaySpeedKph);
+  if (segment && isDriving && timestampMs > next.driveTime.countedUntilMs) {
+    next.driveTime =
+      gatewaySpeedKph === null
+        ? countDistance(next.driveTime, segment.lengthKm, timestampMs)
+        : countActivity(next.driveTime, 'moving', timestampMs);
     next.lastActiveAtMs = Math.max(next.lastActiveAtMs, timestampMs);
   }
 

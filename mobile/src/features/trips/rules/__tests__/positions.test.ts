@@ -1,0 +1,124 @@
+import { buildPosition, createStartedRecorder, omitOdometer, START_MS } from './TestRecorder';
+
+const GPS_ONLY = { getMetrics: omitOdometer, hasFixes: true };
+
+it.each([
+  ['at 0,0', { lat: 0, lon: 0 }],
+  ['with an accuracy of 101 m', { accuracyM: 101 }],
+  ['with an invalid latitude', { lat: NaN }],
+  ['cached an hour before the trip', { timestampMs: START_MS - 3_600_000 }],
+])('drops a fix %s', (_title, fields) => {
+  expect(createStartedRecorder().sendFix(fields).points).toEqual([]);
+});
+
+it('adds no distance for a fix that implies over 200 km/h', () => {
+  const recorder = createStartedRecorder().driveTruck(26, GPS_ONLY);
+
+  recorder.traveledKm += 55;
+
+  expect(recorder.driveTruck(26, GPS_ONLY).activeTrip.distanceKm).toBeCloseTo(1, 2);
+});
+
+it('adds no point for a fix that implies over 200 km/h', () => {
+  expect(
+    createStartedRecorder().driveTruck(1, GPS_ONLY).sendFix(buildPosition(55)).points,
+  ).toHaveLength(1);
+});
+
+it('adds no distance at speed 0, however far the fixes wander', () => {
+  const recorder = createStartedRecorder();
+
+  recorder.driveTruck(600, {
+    hasFixes: true,
+    getMetrics: () => ({ speedKph: 0, odometerKm: undefined }),
+  });
+
+  expect(recorder.activeTrip.distanceKm).toBe(0);
+});
+
+it('holds the position while the driver walks around an idling truck', () => {
+  const recorder = createStartedRecorder();
+
+  recorder.driveTruck(40, {
+    speedKph: 5,
+    hasFixes: true,
+    getMetrics: () => ({ speedKph: 0, odometerKm: 1_000 }),
+  });
+
+  expect(recorder.state.truckPosition).toEqual({
+    lat: 41,
+    lon: -96,
+    timestampMs: START_MS + 39_000,
+    source: 'phone',
+  });
+});
+
+it('ignores a driver who leaves a parked truck by car', () => {
+  const recorder = createStartedRecorder()
+    .driveTruck(5, { speedKph: 0, hasFixes: true })
+    .advanceSeconds(10);
+
+  recorder.driveTruck(600, { hasLink: false, hasFixes: true });
+
+  expect([
+    recorder.activeTrip.distanceKm,
+    recorder.points.length,
+    recorder.state.truckPosition.lat,
+  ]).toEqual([0, 1, 41]);
+});
+
+it('counts a late batch of fixes from before the truck was parked', () => {
+  const recorder = createStartedRecorder().driveTruck(100, { getMetrics: omitOdometer });
+  recorder.sendFrame({ speedKph: 0 }).advanceSeconds(60);
+
+  for (let elapsedSec = 0; elapsedSec <= 50; elapsedSec += 1) {
+    recorder.sendFix({
+      ...buildPosition(elapsedSec * 0.02),
+      timestampMs: START_MS + elapsedSec * 1_000,
+      speedKph: 72,
+    });
+  }
+
+  expect(recorder.activeTrip.distanceKm).toBe(1);
+});
+
+it('ignores a fix that is older than the one before it', () => {
+  const recorder = createStartedRecorder().driveTruck(26, GPS_ONLY);
+
+  recorder.sendFix({ ...buildPosition(0.48), timestampMs: START_MS + 24_000 });
+
+  expect(recorder.activeTrip.distanceKm).toBe(0.5);
+});
+
+it('counts each stretch once while the phone and the gateway take turns', () => {
+  const gatewayOnly = { getMetrics: omitOdometer, hasGatewayPosition: true };
+  const both = { ...gatewayOnly, hasFixes: true };
+
+  const recorder = createStartedRecorder()
+    .driveTruck(50, both)
+    .driveTruck(50, gatewayOnly)
+    .driveTruck(51, both);
+
+  expect(recorder.activeTrip.distanceKm).toBe(3);
+});
+
+it("returns to the phone although each fix is older than the gateway's last position", () => {
+  const recorder = createStartedRecorder().driveTruck(20, { hasGatewayPosition: true });
+
+  recorder
+    .sendFrame({ speedKph: 72 }, buildPosition(0.4))
+    .sendFix({ timestampMs: recorder.nowMs - 500 });
+
+  expect(recorder.state.truckPosition.source).toBe('phone');
+});
+
+it('measures a 10 Hz gateway whose position changes every 5 s', () => {
+  const recorder = createStartedRecorder();
+
+  for (let frameIndex = 0; frameIndex <= 500; frameIndex += 1) {
+    recorder.sendFrame({ speedKph: 72 }, buildPosition(Math.floor(frameIndex / 50) * 0.1));
+    recorder.nowMs += 100;
+  }
+
+  expect(recorder.activeTrip.distanceKm).toBe(1);
+});
