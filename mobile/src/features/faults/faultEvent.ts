@@ -27,6 +27,7 @@ export interface FaultEvent extends FaultCode {
   clearedAt: number | null;
   occurrences: number;
   freezeFrame: FreezeFrame | null;
+  /** The table's severity, or critical once a push message has reported the fault. */
   severity: Severity;
   /** True while only a push message has reported the fault. Such a fault is never uploaded. */
   isPushOnly: boolean;

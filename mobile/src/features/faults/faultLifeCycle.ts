@@ -90,7 +90,9 @@ export function applyFrame(
     const codeKey = formatCodeKey(newFault);
     // A push-only fault has alerted already, and a screen may be open at its id.
     const pushOnlyFault = faultsByCode.get(codeKey)?.fault;
-    const fault = pushOnlyFault ? { ...newFault, id: pushOnlyFault.id } : newFault;
+    const fault = pushOnlyFault
+      ? { ...newFault, id: pushOnlyFault.id, severity: pushOnlyFault.severity }
+      : newFault;
     faultsByCode.set(codeKey, trackFault(fault, nowMs));
     update.changedFaults.push(fault);
     update.hasStateChange = true;

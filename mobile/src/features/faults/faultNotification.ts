@@ -2,14 +2,20 @@ import type { LocalNotification } from '@/services/notifications/NotificationSer
 
 import type { FaultAlert } from './alertRules';
 import { describeFault } from './descriptions/describeFault';
+import { getAdvice } from './escalation';
 import type { FaultCode } from './faultEvent';
 
 const NOTIFICATION_ID_PATTERN = /^fault:(\d+):(\d+):(.+)$/;
 
 /** The id names the pair, not the event, so a returning pair replaces its earlier notification. */
 export function buildFaultNotification({ fault, channel }: FaultAlert): LocalNotification {
-  const { title, advice } = describeFault(fault.spn, fault.fmi);
-  return { id: `fault:${fault.spn}:${fault.fmi}:${fault.truckId}`, channel, title, body: advice };
+  const { title } = describeFault(fault.spn, fault.fmi);
+  return {
+    id: `fault:${fault.spn}:${fault.fmi}:${fault.truckId}`,
+    channel,
+    title,
+    body: getAdvice(fault),
+  };
 }
 
 /** Returns null for the id of any other kind of notification. */

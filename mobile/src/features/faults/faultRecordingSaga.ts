@@ -12,6 +12,7 @@ import { logError } from '@/lib/logError';
 import type { PushMessage } from '@/services/push/PushGateway';
 
 import { hasRecentSound } from './alertRules';
+import { formatCodeKey } from './faultEvent';
 import { applyFrame, getNewReports } from './faultLifeCycle';
 import { activeFaultsChanged, pushMessageReceived } from './faultsSlice';
 import { isSaveDue, readStoredFaults, saveFaults, STORAGE_RETRY_MS } from './faultStorageSaga';
@@ -49,7 +50,9 @@ function* handlePushMessage(
 ): SagaGenerator<void> {
   const nowMs = Date.now();
   if (message.truckId !== context.truck.id) return;
-  if (hasRecentSound(state.lastSounds, message, nowMs)) return;
+  // A delayed message must not raise a fault that has alerted and cleared since.
+  const isActive = state.tracker.faultsByCode.has(formatCodeKey(message));
+  if (!isActive && hasRecentSound(state.lastSounds, message, nowMs)) return;
 
   const fault = createPushedFault(context, message, nowMs);
   yield* commitUpdate(context, state, applyPushedFault(state.tracker, fault), nowMs);

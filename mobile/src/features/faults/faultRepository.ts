@@ -2,6 +2,7 @@ import type { Database } from '@/services/database/Database';
 import type { SqlExecutor, SqlValue } from '@/services/database/SqlConnection';
 
 import { describeFault } from './descriptions/describeFault';
+import { isEscalated } from './escalation';
 import type { FaultCode, FaultEvent, FreezeFrame } from './faultEvent';
 
 export const FAULT_PAGE_SIZE = 50;
@@ -19,10 +20,11 @@ export const FIRST_PAGE_CURSOR: FaultCursor = { firstSeen: Number.MAX_SAFE_INTEG
 
 interface FaultRow extends Omit<FaultEvent, 'freezeFrame' | 'severity' | 'isPushOnly'> {
   freezeFrameJson: string | null;
+  isEscalated: 0 | 1;
 }
 
 const FAULT_COLUMNS = `id, truckId, spn, fmi, sourceAddress, state, firstSeen, lastSeen, clearedAt,
-  occurrences, freezeFrameJson`;
+  occurrences, freezeFrameJson, isEscalated`;
 
 async function queryFaults(
   database: Database,
@@ -30,10 +32,10 @@ async function queryFaults(
   parameters: SqlValue[],
 ): Promise<FaultEvent[]> {
   const rows = await database.getRows<FaultRow>(sql, parameters);
-  return rows.map(({ freezeFrameJson, ...fields }) => ({
+  return rows.map(({ freezeFrameJson, isEscalated: isRowEscalated, ...fields }) => ({
     ...fields,
     freezeFrame: freezeFrameJson === null ? null : (JSON.parse(freezeFrameJson) as FreezeFrame),
-    severity: describeFault(fields.spn, fields.fmi).severity,
+    severity: isRowEscalated ? 'critical' : describeFault(fields.spn, fields.fmi).severity,
     isPushOnly: false,
   }));
 }
@@ -41,13 +43,14 @@ async function queryFaults(
 /** Inserts the fault, or updates it and increments its revision. */
 export async function upsertFault(transaction: SqlExecutor, fault: FaultEvent): Promise<void> {
   await transaction.runStatement(
-    `INSERT INTO faults (${FAULT_COLUMNS}, revision) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, 1)
+    `INSERT INTO faults (${FAULT_COLUMNS}, revision) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, 1)
      ON CONFLICT (id) DO UPDATE SET
        sourceAddress = excluded.sourceAddress,
        state = excluded.state,
        lastSeen = excluded.lastSeen,
        clearedAt = excluded.clearedAt,
        occurrences = excluded.occurrences,
+       isEscalated = excluded.isEscalated,
        revision = revision + 1,
        synced = 0`,
     [
@@ -62,6 +65,7 @@ export async function upsertFault(transaction: SqlExecutor, fault: FaultEvent): 
       fault.clearedAt,
       fault.occurrences,
       fault.freezeFrame && JSON.stringify(fault.freezeFrame),
+      Number(isEscalated(fault)),
     ],
   );
 }

@@ -75,21 +75,23 @@ export function applyStoredFaults(
   return update;
 }
 
-/** Raises the fault of a push message, unless its pair is active already. */
+/** Raises the fault of a push message, or escalates the active fault of its pair to critical. */
 export function applyPushedFault(tracker: FaultTracker, pushedFault: FaultEvent): FaultUpdate {
   const nowMs = pushedFault.firstSeen;
   const codeKey = formatCodeKey(pushedFault);
   const faultsByCode = new Map(tracker.faultsByCode);
   const update = createUpdate({ ...tracker, faultsByCode });
 
-  const activeFault = faultsByCode.get(codeKey)?.fault;
-  if (!activeFault) {
-    faultsByCode.set(codeKey, trackFault(pushedFault, nowMs));
-    update.changedFaults.push(pushedFault);
-    update.raisedFaults.push(pushedFault);
-    update.hasStateChange = true;
-  } else if (isRepeatAlertDue(activeFault, nowMs)) {
-    update.repeatFaults.push(activeFault);
+  const tracked = faultsByCode.get(codeKey);
+  if (tracked?.fault.severity === 'critical') {
+    if (isRepeatAlertDue(tracked.fault, nowMs)) update.repeatFaults.push(tracked.fault);
+    return update;
   }
+
+  const fault: FaultEvent = tracked ? { ...tracked.fault, severity: 'critical' } : pushedFault;
+  faultsByCode.set(codeKey, trackFault(fault, nowMs));
+  update.changedFaults.push(fault);
+  update.raisedFaults.push(fault);
+  update.hasStateChange = true;
   return update;
 }

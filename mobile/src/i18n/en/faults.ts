@@ -9,6 +9,8 @@ export const faults = {
     warning: { label: 'Warning', summary: 'Have it checked today' },
     info: { label: 'Info', summary: 'Keep driving and mention it' },
   },
+  escalatedAdvice:
+    'Pull over as soon as it is safe and call your fleet, which rates this fault as critical.',
   list: {
     emptyTitle: 'No engine faults detected',
     emptyMessage: 'While the truck is connected, Cabsight alerts you to any new fault.',

@@ -93,6 +93,15 @@ it('names the fleet as the reporter of a push-only fault', async () => {
   expect(screen.getByLabelText('Reported by, Your fleet')).toBeOnTheScreen();
 });
 
+it('advises pulling over for a pushed fault that the table does not know', async () => {
+  const message = { truckId: SEED_TRUCK.id, spn: 520_200, fmi: 31 };
+  await app.changeServices(({ push }) => push.messages.emit(message));
+
+  await app.pressButton(/^Critical, Unrecognized engine fault/);
+
+  expect(screen.getByText(/^Pull over as soon as it is safe/)).toBeOnTheScreen();
+});
+
 it('says so if the fault is no longer stored', async () => {
   await app.dispatch(tapResolved({ faultId: 'pruned' }));
   await app.advanceTime(0);

@@ -3,7 +3,7 @@ import { SEED_TRUCK } from '@dev/seedData';
 import { TestApp } from '@tests/support/TestApp';
 
 import { selectActiveFaultCount, selectActiveFaults } from '../faultsSlice';
-import { CRITICAL_DTC, getAlertChannels, getFaultRows } from './faultFixtures';
+import { CRITICAL_DTC, getAlertChannels, getFaultRows, WARNING_DTC } from './faultFixtures';
 
 let app;
 
@@ -105,6 +105,46 @@ describe('a push message and a frame with the same pair', () => {
     await app.sendFrame({ dtc: [CRITICAL_DTC] });
 
     expect(getAlertChannels(app)).toEqual(['criticalFault', 'criticalFault']);
+  });
+});
+
+describe('a push message for a pair that the table rates as a warning', () => {
+  const WARNING_CODE = { spn: WARNING_DTC.spn, fmi: WARNING_DTC.fmi };
+
+  it('advises pulling over', async () => {
+    await sendPush(WARNING_CODE);
+
+    expect(app.services.notifications.shown.value[0].body).toBe(
+      'Pull over as soon as it is safe and call your fleet, which rates this fault as critical.',
+    );
+  });
+
+  it('keeps the fault critical when a frame reports it', async () => {
+    await sendPush(WARNING_CODE);
+
+    await app.sendFrame({ dtc: [WARNING_DTC] });
+
+    expect(app.selectState(selectActiveFaults)).toMatchObject([{ severity: 'critical' }]);
+  });
+
+  it('sounds once as critical after the local warning', async () => {
+    await app.sendFrame({ dtc: [WARNING_DTC] });
+
+    await sendPush(WARNING_CODE);
+    await sendPush(WARNING_CODE);
+
+    expect(getAlertChannels(app)).toEqual(['fault', 'criticalFault']);
+  });
+
+  it('keeps a stored fault critical after a restart', async () => {
+    await app.sendFrame({ dtc: [WARNING_DTC] });
+    await sendPush(WARNING_CODE);
+
+    await app.restart();
+
+    expect(app.selectState(selectActiveFaults)).toMatchObject([
+      { severity: 'critical', isPushOnly: false },
+    ]);
   });
 });
 

@@ -8,6 +8,7 @@ import { translate } from '@/i18n';
 import { RADIUS, SPACING, TONE_COLORS, useTheme } from '@/theme';
 
 import { describeFault } from '../descriptions/describeFault';
+import { getAdvice } from '../escalation';
 import type { FaultEvent } from '../faultEvent';
 import { faultShareRequested, selectShareFailureId } from '../faultHistorySlice';
 import { formatFaultStatus } from '../faultLabels';
@@ -21,7 +22,7 @@ export function FaultDetail({ fault }: { fault: FaultEvent }): ReactElement {
   const assignedTruckId = useAppSelector((state) => selectAssignedTruck(state)?.id);
   const hasShareFailed = useAppSelector((state) => selectShareFailureId(state) === fault.id);
 
-  const { title, advice, explanation } = describeFault(fault.spn, fault.fmi);
+  const { title, explanation } = describeFault(fault.spn, fault.fmi);
   const tone = fault.state === 'active' ? SEVERITY_STYLES[fault.severity].tone : 'neutral';
   const { foreground, background } = TONE_COLORS[tone];
 
@@ -37,7 +38,7 @@ export function FaultDetail({ fault }: { fault: FaultEvent }): ReactElement {
             {translate('faults.detail.advice')}
           </Text>
           <Text variant="heading" color={foreground}>
-            {advice}
+            {getAdvice(fault)}
           </Text>
         </View>
         <Text>{explanation}</Text>

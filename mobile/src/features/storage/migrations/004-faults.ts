@@ -11,6 +11,7 @@ export const FAULTS_MIGRATION = `
     clearedAt INTEGER,
     occurrences INTEGER NOT NULL,
     freezeFrameJson TEXT,
+    isEscalated INTEGER NOT NULL DEFAULT 0,
     revision INTEGER NOT NULL,
     synced INTEGER NOT NULL DEFAULT 0
   ) STRICT;
