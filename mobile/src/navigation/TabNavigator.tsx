@@ -104,6 +104,10 @@ export function TabNavigator(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  labelBesideIcon: { marginLeft: SPACING.sm },
-  badge: { fontFamily: FONT_FAMILIES.medium, fontSize: TEXT_STYLES.caption.fontSize },
+  labelBesideIcon: { marginLeft: SPACING.md },
+  badge: {
+    end: -SPACING.sm,
+    fontFamily: FONT_FAMILIES.medium,
+    fontSize: TEXT_STYLES.caption.fontSize,
+  },
 });

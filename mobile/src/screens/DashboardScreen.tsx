@@ -26,7 +26,7 @@ function TruckHeading(): ReactElement | null {
   return (
     <View style={styles.heading}>
       <View style={[styles.truckName, { flexBasis: MIN_TRUCK_NAME_WIDTH * fontScale }]}>
-        <Text accessibilityRole="header" variant="title" numberOfLines={2}>
+        <Text accessibilityRole="header" variant="title">
           {translate('common.unitNumber', { unitNumber: truck.unitNumber })}
         </Text>
         <Text variant="label" color="textSecondary" numberOfLines={1}>
@@ -50,7 +50,7 @@ export function DashboardScreen(): ReactElement {
       navyHeader={
         <>
           <TruckHeading />
-          <GaugeSection metrics={['speedKph', 'rpm']} isLarge />
+          <GaugeSection metrics={['speedKph', 'rpm']} minTileWidth={132} isLarge />
         </>
       }
       contentStyle={styles.content}

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { Image } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 
 /** The app's icon. */
-export function BrandMark({ size = 64 }: { size?: number }): ReactElement {
+export function BrandMark(): ReactElement {
   return (
-    <Image
-      aria-hidden
-      source={require('../../../assets/splash-icon.png')}
-      style={{ width: size, height: size }}
-    />
+    <Image aria-hidden source={require('../../../assets/splash-icon.png')} style={styles.mark} />
   );
 }
+
+const styles = StyleSheet.create({
+  mark: { width: 64, height: 64 },
+});

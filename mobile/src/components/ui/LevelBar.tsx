@@ -20,7 +20,13 @@ export function LevelBar({
 }
 
 const styles = StyleSheet.create({
-  bar: { height: 4, marginBottom: 4, borderRadius: RADIUS.pill, overflow: 'hidden' },
+  bar: {
+    height: 4,
+    marginRight: 4,
+    marginBottom: 4,
+    borderRadius: RADIUS.pill,
+    overflow: 'hidden',
+  },
   track: { opacity: 0.18 },
   level: { height: '100%', borderRadius: RADIUS.pill },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { joinPhrases } from '@/lib/joinPhrases';
-import { SIZE, SPACING, type ColorName } from '@/theme';
+import { SIZE, SPACING } from '@/theme';
 
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -12,10 +12,7 @@ import { Touchable } from './Touchable';
 interface NavigationRowProps {
   title: string;
   subtitle?: string;
-  /** Shown before the chevron. */
-  value?: string;
   icon?: IconName;
-  iconColor?: ColorName;
   accessibilityLabel?: string;
   onPress: () => void;
 }
@@ -23,16 +20,14 @@ interface NavigationRowProps {
 export function NavigationRow({
   title,
   subtitle,
-  value,
   icon,
-  iconColor,
-  accessibilityLabel = joinPhrases([title, subtitle, value]),
+  accessibilityLabel = joinPhrases([title, subtitle]),
   onPress,
 }: NavigationRowProps): ReactElement {
   return (
     <Touchable accessibilityLabel={accessibilityLabel} onPress={() => onPress()}>
       <Card style={styles.row}>
-        {icon && <Icon name={icon} color={iconColor} />}
+        {icon && <Icon name={icon} />}
         <View style={styles.titles}>
           <Text weight={subtitle ? 'medium' : 'regular'}>{title}</Text>
           {subtitle ? (
@@ -41,7 +36,6 @@ export function NavigationRow({
             </Text>
           ) : null}
         </View>
-        {value ? <Text weight="medium">{value}</Text> : null}
         <Icon name="chevron-forward" size={18} color="textSecondary" />
       </Card>
     </Touchable>

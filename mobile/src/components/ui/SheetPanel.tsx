@@ -35,16 +35,16 @@ export function SheetPanel({ title, onClose, children }: SheetContent): ReactEle
   const insets = useSafeAreaInsets();
   const isMotionReduced = useIsMotionReduced();
   const [progress] = useState(() => new Animated.Value(0));
-  const [openedAtMs] = useState(Date.now);
+  const [isOpening, setIsOpening] = useState(true);
 
   useEffect(() => {
     const animation = Animated.timing(progress, {
       toValue: 1,
       duration: OPEN_DURATION_MS,
-      easing: Easing.out(Easing.exp),
+      easing: Easing.out(Easing.cubic),
       useNativeDriver: false,
     });
-    animation.start();
+    animation.start(({ finished }) => setIsOpening(!finished));
     return () => animation.stop();
   }, [progress]);
 
@@ -60,11 +60,6 @@ export function SheetPanel({ title, onClose, children }: SheetContent): ReactEle
     });
     return () => subscription.remove();
   }, [onClose]);
-
-  function handleScrimPress(): void {
-    // The second tap of a double tap on the control that opened the sheet lands on the scrim.
-    if (Math.abs(Date.now() - openedAtMs) >= OPEN_DURATION_MS) onClose();
-  }
 
   const translateY = progress.interpolate({
     inputRange: [0, 1],
@@ -89,7 +84,7 @@ export function SheetPanel({ title, onClose, children }: SheetContent): ReactEle
         aria-hidden
         testID="sheet-scrim"
         focusable={false}
-        onPress={handleScrimPress}
+        onPress={() => onClose()}
         style={StyleSheet.absoluteFill}
       />
       <Animated.View
@@ -116,6 +111,10 @@ export function SheetPanel({ title, onClose, children }: SheetContent): ReactEle
           {children}
         </ScrollView>
       </Animated.View>
+      {/* Takes the second tap of a double tap, which would close the sheet or confirm it. */}
+      {isOpening && (
+        <View testID="sheet-touch-guard" collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
     </Animated.View>
   );
 }

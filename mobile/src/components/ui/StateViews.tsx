@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { translate } from '@/i18n';
@@ -36,7 +36,6 @@ interface EmptyViewProps {
   message?: string;
   tone?: Tone;
   action?: ButtonAction;
-  children?: ReactNode;
 }
 
 export function EmptyView({
@@ -45,7 +44,6 @@ export function EmptyView({
   message,
   tone = 'info',
   action,
-  children,
 }: EmptyViewProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
@@ -63,7 +61,6 @@ export function EmptyView({
         </Text>
       ) : null}
       {action && <Button {...action} style={styles.action} />}
-      {children}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { joinPhrases } from '@/lib/joinPhrases';
 import { RADIUS, SPACING, TONE_COLORS, useTheme } from '@/theme';
@@ -8,6 +8,8 @@ import { Card } from './Card';
 import { LevelBar } from './LevelBar';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const MIN_REGULAR_WINDOW_WIDTH = 375;
 
 interface ValueTileProps {
   label: string;
@@ -40,6 +42,7 @@ export function ValueTile({
   onPress,
 }: ValueTileProps): ReactElement {
   const { colors } = useTheme();
+  const isCompact = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
   const tone = warning?.tone;
   const stateColor = isStale ? 'textStale' : tone;
   const detailColor = tone ?? 'textSecondary';
@@ -49,13 +52,14 @@ export function ValueTile({
       style={[
         styles.fill,
         styles.card,
+        isCompact && styles.compactCard,
         tone && {
           backgroundColor: colors[TONE_COLORS[tone].background],
           borderColor: colors[tone],
         },
       ]}
     >
-      <Text variant="label" color={detailColor}>
+      <Text variant={isCompact ? 'caption' : 'label'} color={detailColor}>
         {label}
       </Text>
       <View style={styles.valueRow}>
@@ -110,6 +114,7 @@ export function ValueTile({
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
   card: { paddingLeft: SPACING.md, paddingRight: SPACING.sm, paddingVertical: SPACING.sm },
+  compactCard: { paddingLeft: SPACING.sm, paddingRight: SPACING.xs },
   // Out of the layout flow, so that a warning moves no tile.
   warningTag: {
     position: 'absolute',

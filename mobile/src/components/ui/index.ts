@@ -8,6 +8,7 @@ export { ErrorBoundary } from './ErrorBoundary';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { KeyValueList, type KeyValueRow } from './KeyValueList';
+export { LevelBar } from './LevelBar';
 export { LineChart } from './LineChart';
 export { NavigationRow } from './NavigationRow';
 export { Screen } from './Screen';

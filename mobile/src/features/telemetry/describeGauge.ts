@@ -16,7 +16,7 @@ interface GaugeDescription {
   warning?: { tone: 'warning' | 'danger'; label: string };
 }
 
-/** Returns a tile's text. The spoken label of a live value omits its time, which changes each second. */
+/** Returns a tile's text. A live value's spoken label omits the time, which changes each second. */
 export function describeGauge(
   metric: MetricName,
   gauge: Gauge | null,
@@ -24,8 +24,15 @@ export function describeGauge(
 ): GaugeDescription {
   const { value, unit, spokenText } = formatters.formatMetric(metric, gauge?.sample.value ?? null);
   const phrase = joinPhrases([getMetricLabel(metric), spokenText]);
-  if (!gauge)
-    return { value, unit, caption: translate('common.noData'), accessibilityLabel: phrase };
+  if (!gauge) {
+    return {
+      value,
+      unit,
+      caption: translate('common.noData'),
+      accessibilityLabel: phrase,
+      isStale: true,
+    };
+  }
 
   if (gauge.isStale) {
     const time = formatters.formatTime(gauge.sample.timestampMs);

@@ -5,6 +5,7 @@ import { hasEngineData } from '@/features/link/frame';
 import { frameReceived } from '@/features/link/linkSlice';
 import { selectTruckPosition } from '@/features/location/locationSlice';
 import { saveRecords } from '@/features/sync/saveRecords';
+import { createUuidSequence } from '@/lib/createUuidSequence';
 
 import { insertReading, type Reading } from './readingRepository';
 import { getCurrentMetrics, isStale } from './samples';
@@ -13,7 +14,8 @@ import { selectLatestSamples } from './telemetrySlice';
 export const READING_INTERVAL_MS = 5_000;
 
 function* saveReading(
-  { services, database, truck }: TruckContext,
+  { database, truck }: TruckContext,
+  id: string,
   nowMs: number,
 ): SagaGenerator<void> {
   const samples = yield* select(selectLatestSamples);
@@ -21,7 +23,7 @@ function* saveReading(
   const position = lastPosition && !isStale(lastPosition.timestampMs, nowMs) ? lastPosition : null;
 
   const reading: Reading = {
-    id: services.crypto.createUuid(),
+    id,
     truckId: truck.id,
     ts: nowMs,
     ...getCurrentMetrics(samples, nowMs),
@@ -37,6 +39,7 @@ function* saveReading(
 
 /** Stores a Reading at the first frame of each 5 s interval of the clock, so jitter adds no drift. */
 export function* recordReadings(context: TruckContext): SagaGenerator<void> {
+  const createReadingId = createUuidSequence(() => context.services.crypto.createUuid());
   let lastIntervalIndex: number | null = null;
 
   while (true) {
@@ -45,6 +48,6 @@ export function* recordReadings(context: TruckContext): SagaGenerator<void> {
     if (intervalIndex === lastIntervalIndex || !hasEngineData(frame)) continue;
 
     lastIntervalIndex = intervalIndex;
-    yield* fork(saveReading, context, frame.receivedAtMs);
+    yield* fork(saveReading, context, createReadingId(), frame.receivedAtMs);
   }
 }

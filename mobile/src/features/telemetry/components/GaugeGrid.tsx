@@ -9,6 +9,8 @@ import { GaugeSection } from './GaugeSection';
 
 const MIN_TABLET_SIZE = 600;
 const MIN_SECTION_WIDTH = 300;
+/** Fits a million kilometers. */
+const MIN_ODOMETER_WIDTH = 152;
 
 /** Every tile but speed and RPM. A tablet gets large values; a phone in landscape, two columns. */
 export function GaugeGrid(): ReactElement {
@@ -34,7 +36,11 @@ export function GaugeGrid(): ReactElement {
           isLarge={isLarge}
         />
       </TileRow>
-      <GaugeSection metrics={['odometerKm', 'engineHours']} isLarge={isLarge} />
+      <GaugeSection
+        metrics={['odometerKm', 'engineHours']}
+        minTileWidth={MIN_ODOMETER_WIDTH}
+        isLarge={isLarge}
+      />
     </View>
   );
 }

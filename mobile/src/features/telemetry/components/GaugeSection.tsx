@@ -7,20 +7,23 @@ import { SPACING } from '@/theme';
 
 import { GaugeTile } from './GaugeTile';
 
-/** The width that one row's tiles share on a 320 pt screen. */
-const MIN_ROW_WIDTH = 264;
-
 interface GaugeSectionProps {
   title?: string;
   metrics: MetricName[];
   isLarge: boolean;
+  minTileWidth?: number;
 }
 
-export function GaugeSection({ title, metrics, isLarge }: GaugeSectionProps): ReactElement {
+export function GaugeSection({
+  title,
+  metrics,
+  isLarge,
+  minTileWidth,
+}: GaugeSectionProps): ReactElement {
   return (
     <View style={title ? styles.titledSection : undefined}>
       {title ? <SectionTitle title={title} /> : null}
-      <TileRow minTileWidth={MIN_ROW_WIDTH / metrics.length}>
+      <TileRow minTileWidth={minTileWidth}>
         {metrics.map((metric) => (
           <GaugeTile key={metric} metric={metric} isLarge={isLarge} />
         ))}

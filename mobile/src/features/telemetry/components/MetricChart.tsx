@@ -8,13 +8,16 @@ import { translate } from '@/i18n';
 import { getMetricLabel } from '../metricLabels';
 import type { MetricSeries } from '../metricSeriesRepository';
 
-/** Values that the axis always includes, so that a small change does not fill the chart. */
+/** Stored values that the axis always includes, so that a small change does not fill the chart. */
 const AXIS_VALUES: Partial<Record<MetricName, number[]>> = {
   speedKph: [0],
   rpm: [0],
   fuelPct: [0, 100],
   defPct: [0, 100],
   engineLoadPct: [0, 100],
+  coolantC: [60, 100],
+  oilTempC: [60, 120],
+  intakeC: [20, 60],
   oilKpa: [0],
   boostKpa: [0],
   airBrakeKpa: [0],
@@ -30,12 +33,13 @@ export function MetricChart({ series, height = 112 }: MetricChartProps): ReactEl
   const { metric, extremes } = series;
   if (!extremes) return <Text color="textSecondary">{translate('dashboard.chart.empty')}</Text>;
 
+  const axisValues = [extremes.lowest, extremes.highest, ...(AXIS_VALUES[metric] ?? [])];
   const start = formatTime(series.fromMs);
   const end = formatTime(series.toMs);
   return (
     <LineChart
       values={series.values.map((value) => (value === null ? null : convertMetric(metric, value)))}
-      axisValues={AXIS_VALUES[metric]}
+      axisValues={axisValues.map((value) => convertMetric(metric, value))}
       formatAxisValue={formatInteger}
       startLabel={start}
       endLabel={end}
