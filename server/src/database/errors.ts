@@ -5,6 +5,7 @@ import { DatabaseError } from 'pg';
  * deadlock, lack of resources, and shutdown or statement timeout.
  */
 const TRANSIENT_SQLSTATE = /^(08|25006|40|53|57)/;
+const UNIQUE_VIOLATION_SQLSTATE = '23505';
 
 /** Returns `host:port/database`, without the credentials. */
 export function formatDatabaseAddress(databaseUrl: string): string {
@@ -27,7 +28,8 @@ export function isTransientQueryError(error: unknown): boolean {
   return !(error instanceof DatabaseError) || TRANSIENT_SQLSTATE.test(error.code ?? '');
 }
 
-export function isConstraintViolation(error: unknown, constraintName: string): boolean {
-  // Citus appends the shard id to the name.
-  return error instanceof DatabaseError && (error.constraint ?? '').startsWith(constraintName);
+export function isUniqueViolation(error: unknown, constraintName: string): boolean {
+  if (!(error instanceof DatabaseError) || error.code !== UNIQUE_VIOLATION_SQLSTATE) return false;
+  // Citus passes on a worker's message, but not its `constraint` field.
+  return error.message.includes(constraintName);
 }

@@ -2,7 +2,7 @@ import { normalizeLoginName } from '../auth/credentials';
 import { hashPassword, verifyPassword } from '../auth/passwords';
 import { deleteDriverSessions } from '../auth/queries';
 import { type Database, lockId, type Queryable } from '../database/database';
-import { isConstraintViolation } from '../database/errors';
+import { isUniqueViolation } from '../database/errors';
 import { createDuplicateError } from '../http/errors';
 import { getDriver } from './queries';
 import type { DriverInput, FleetDriver } from './schemas';
@@ -61,7 +61,7 @@ export async function upsertDriver(
       return getDriver(transaction, fleetId, driverId);
     });
   } catch (error) {
-    if (isConstraintViolation(error, 'drivers_username_key')) {
+    if (isUniqueViolation(error, 'drivers_username_key')) {
       throw createDuplicateError('username', username);
     }
     throw error;

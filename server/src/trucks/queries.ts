@@ -1,7 +1,7 @@
 import { idSchema, type Truck } from '@cabsight/contract';
 
 import { type Database, lockId, type Queryable } from '../database/database';
-import { isConstraintViolation } from '../database/errors';
+import { isUniqueViolation } from '../database/errors';
 import { countActiveFaults } from '../faults/queries';
 import { createDuplicateError } from '../http/errors';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../http/paging';
@@ -31,8 +31,8 @@ export async function upsertTruck(
       );
     });
   } catch (error) {
-    if (isConstraintViolation(error, 'trucks_vin_key')) throw createDuplicateError('vin', vin);
-    if (isConstraintViolation(error, 'trucks_gateway_id_key')) {
+    if (isUniqueViolation(error, 'trucks_vin_key')) throw createDuplicateError('vin', vin);
+    if (isUniqueViolation(error, 'trucks_gateway_id_key')) {
       throw createDuplicateError('gatewayId', gatewayId);
     }
     throw error;
