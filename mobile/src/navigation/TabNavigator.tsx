@@ -104,7 +104,7 @@ export function TabNavigator(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  labelBesideIcon: { marginLeft: SPACING.md },
+  labelBesideIcon: { marginLeft: SPACING.lg },
   badge: {
     end: -SPACING.sm,
     fontFamily: FONT_FAMILIES.medium,
