@@ -4,6 +4,7 @@ import { CommandError, runCommand } from './node/runCommand';
 import { Bundler } from './server/Bundler';
 import { choosePort } from './server/choosePort';
 import { formatInstructions } from './server/formatInstructions';
+import { getPhoneEnvironment } from './server/getPhoneEnvironment';
 import { startDevServer } from './server/startDevServer';
 
 /** The listeners stay, because the terminal and npm may each deliver the same signal. */
@@ -22,21 +23,20 @@ async function superviseBundlers(bundlers: Bundler[], instructions: string): Pro
 
 async function main(): Promise<void> {
   const ports = {
-    preview: await choosePort('PREVIEW_PORT', 8090),
-    phone: await choosePort('PHONE_PORT', 8091),
-    api: await choosePort('API_PORT', 8092),
+    preview: await choosePort(process.env, 'PREVIEW_PORT', 8090),
+    phone: await choosePort(process.env, 'PHONE_PORT', 8091),
+    api: await choosePort(process.env, 'API_PORT', 8092),
   };
+  const apiUrl = `http://127.0.0.1:${ports.api}`;
+  const phoneEnvironment = getPhoneEnvironment(apiUrl);
   const server = await startDevServer(ports.api, ports.preview);
 
   const stopSignal = waitForStopSignal();
-  const apiUrl = `http://127.0.0.1:${ports.api}`;
   const bundlers = [
-    new Bundler(join(__dirname, 'preview'), ['--localhost', `--port=${ports.preview}`], apiUrl),
-    new Bundler(
-      __dirname,
-      ['--dev-client', `--port=${ports.phone}`],
-      process.env.PHONE_API_URL || apiUrl,
-    ),
+    new Bundler(join(__dirname, 'preview'), ['--localhost', `--port=${ports.preview}`], {
+      EXPO_PUBLIC_API_URL: apiUrl,
+    }),
+    new Bundler(__dirname, ['--dev-client', `--port=${ports.phone}`], phoneEnvironment),
   ];
   try {
     await Promise.race([

@@ -33,8 +33,9 @@ export async function signIn(app: ReplayApp, credentials: LoginRequest): Promise
   await app.dispatch(signInRequested(credentials));
 
   const { profile, checkFailure } = app.selectState(selectAssignment);
-  const failure = app.selectState(selectAuth).signInFailure?.kind ?? checkFailure;
-  if (failure) throw new CommandError(`Sign-in as ${driver} failed: ${FAILURE_REASONS[failure]}`);
+  const failure = app.selectState(selectAuth).signInFailure ?? checkFailure;
+  if (failure)
+    throw new CommandError(`Sign-in as ${driver} failed: ${FAILURE_REASONS[failure.kind]}`);
   if (!profile?.truck) throw new CommandError(`Driver ${driver} has no assigned truck`);
 }
 

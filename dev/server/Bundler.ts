@@ -21,13 +21,13 @@ export class Bundler {
   readonly exited: Promise<unknown>;
   private readonly child: ChildProcess;
 
-  constructor(projectDirectory: string, cliOptions: string[], apiUrl: string) {
+  constructor(projectDirectory: string, cliOptions: string[], environment: NodeJS.Dict<string>) {
     const child = spawn(
       process.execPath,
       [require.resolve('expo/bin/cli'), 'start', ...cliOptions],
       {
         cwd: projectDirectory,
-        env: { ...process.env, ...OFFLINE_ENVIRONMENT, EXPO_PUBLIC_API_URL: apiUrl },
+        env: { ...process.env, ...OFFLINE_ENVIRONMENT, ...environment },
         stdio: ['ignore', 'pipe', 'inherit'],
       },
     );

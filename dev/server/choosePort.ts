@@ -20,9 +20,12 @@ async function probePort(port: number): Promise<number | null> {
 }
 
 /** Returns the port in `variableName` (0 for any), or else `defaultPort` or any free port. */
-export async function choosePort(variableName: string, defaultPort: number): Promise<number> {
-  const { [variableName]: value = '' } = process.env;
-  const text = value.trim();
+export async function choosePort(
+  environment: NodeJS.Dict<string>,
+  variableName: string,
+  defaultPort: number,
+): Promise<number> {
+  const text = environment[variableName]?.trim() ?? '';
   if (!/^\d*$/.test(text) || Number(text) > MAX_PORT) {
     throw new CommandError(
       `${variableName} must be an integer from 0 to ${MAX_PORT}, got "${text}"`,

@@ -23,6 +23,7 @@ Test logins       Fleet ID  ${SEED_FLEET.id}
                   Password  ${SEED_PASSWORD}
 
 On a phone        1. Install the development build: npm run android, or npm run ios
+                     (in another terminal; press Ctrl-C there once it has installed)
                   2. Android only: adb reverse tcp:${phone} tcp:${phone} && adb reverse tcp:${api} tcp:${api}
                   3. Open Cabsight and enter the URL http://localhost:${phone}
                   An iPhone, unlike the iOS Simulator, needs a TLS server: see docs/development.md

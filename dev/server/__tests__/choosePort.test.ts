@@ -11,26 +11,20 @@ beforeAll(async () => {
   busyPort = server.address().port;
 });
 
-afterEach(() => {
-  delete process.env.EXAMPLE_PORT;
-});
-
 afterAll(() => once(server.close(), 'close'));
 
 it('chooses another port when the default is in use', async () => {
-  expect(await choosePort('EXAMPLE_PORT', busyPort)).not.toBe(busyPort);
+  expect(await choosePort({}, 'API_PORT', busyPort)).not.toBe(busyPort);
 });
 
 it('refuses a configured port that is in use', async () => {
-  process.env.EXAMPLE_PORT = String(busyPort);
-
-  await expect(choosePort('EXAMPLE_PORT', 0)).rejects.toThrow(`Port ${busyPort} is in use`);
+  await expect(choosePort({ API_PORT: `${busyPort}` }, 'API_PORT', 0)).rejects.toThrow(
+    `Port ${busyPort} is in use`,
+  );
 });
 
 it.each(['abc', '-1', '65536', '80.5'])('refuses the value %s', async (value) => {
-  process.env.EXAMPLE_PORT = value;
-
-  await expect(choosePort('EXAMPLE_PORT', 0)).rejects.toThrow(
-    `EXAMPLE_PORT must be an integer from 0 to 65535, got "${value}"`,
+  await expect(choosePort({ API_PORT: value }, 'API_PORT', 0)).rejects.toThrow(
+    `API_PORT must be an integer from 0 to 65535, got "${value}"`,
   );
 });
