@@ -11,6 +11,8 @@ const STATUS_TIMEOUTS_MS: Record<ConnectionStatus, number> = {
 
 export const MIN_RETRY_DELAY_MS = SECOND_MS;
 const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
+
+/** Pairing does not count against it: that begins once the connection is open. */
 const CONNECT_TIMEOUT_MS = 10 * SECOND_MS;
 
 /** Long enough for the driver to answer the system's pairing prompt. */
@@ -20,6 +22,10 @@ export function hasFrameTimedOut(sinceMs: number, nowMs: number): boolean {
   return nowMs - sinceMs >= STATUS_TIMEOUTS_MS.connected;
 }
 
+export function hasConnectTimedOut(sinceMs: number, nowMs: number): boolean {
+  return nowMs - sinceMs >= CONNECT_TIMEOUT_MS;
+}
+
 /** Returns the status at `nowMs` if no frame has arrived by then. */
 export function getStatusAt(state: LinkState, nowMs: number): ConnectionStatus {
   if (nowMs - state.silentSinceMs >= STATUS_TIMEOUTS_MS.reconnecting) return 'disconnected';
@@ -27,7 +33,7 @@ export function getStatusAt(state: LinkState, nowMs: number): ConnectionStatus {
   return hasTimedOut ? 'reconnecting' : state.status;
 }
 
-/** 1, 2, 4, 8 and 16 s, then 30 s. */
+/** 1, 2, 4, 8 and 16 s, then 30 s, from a drop or from the start of the previous attempt. */
 function getRetryDelayMs(failureCount: number): number {
   return Math.min(MIN_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
 }
@@ -40,7 +46,8 @@ function getPhaseTimeoutMs({ phase, failureCount, areTimersSuspended }: LinkStat
     case 'waiting':
       return areTimersSuspended ? MIN_RETRY_DELAY_MS : getRetryDelayMs(failureCount);
     case 'connecting':
-      return areTimersSuspended ? Infinity : CONNECT_TIMEOUT_MS;
+      if (areTimersSuspended) return Infinity;
+      return Math.min(CONNECT_TIMEOUT_MS, getRetryDelayMs(failureCount + 1));
     case 'open':
       return areTimersSuspended ? Infinity : SILENCE_TIMEOUT_MS;
   }

@@ -4,6 +4,7 @@ import type { Frame } from './frame';
 import {
   getPhaseDeadlineMs,
   getStatusAt,
+  hasConnectTimedOut,
   hasFrameTimedOut,
   MIN_RETRY_DELAY_MS,
 } from './linkDeadlines';
@@ -30,6 +31,7 @@ export type LinkEvent =
 
 export function getConnectMode(state: LinkState): ConnectMode {
   if (state.areTimersSuspended) return 'pending';
+  if (state.problem === 'wrongGateway') return 'scan';
   return state.attemptCount % ATTEMPTS_PER_SCAN === 0 ? 'scan' : 'direct';
 }
 
@@ -38,9 +40,16 @@ function startAttempt(state: LinkState, nowMs: number): LinkState {
     ...state,
     phase: 'connecting',
     phaseStartedAtMs: nowMs,
-    attemptId: state.attemptId + 1,
+    connectionId: state.connectionId + 1,
     attemptCount: state.attemptCount + 1,
   };
+}
+
+/** A retry that is due takes over the running connect, which may be about to succeed. */
+function continueAttempt(state: LinkState, nowMs: number): LinkState {
+  const retryState = startAttempt({ ...state, failureCount: state.failureCount + 1 }, nowMs);
+  const isSameMode = getConnectMode(retryState) === getConnectMode(state);
+  return isSameMode ? { ...retryState, connectionId: state.connectionId } : retryState;
 }
 
 function failAttempt(state: LinkState, problem: CloseReason, nowMs: number): LinkState {
@@ -50,7 +59,9 @@ function failAttempt(state: LinkState, problem: CloseReason, nowMs: number): Lin
   const hasFailedInstantly =
     state.phase === 'connecting' && nowMs - state.phaseStartedAtMs < MIN_RETRY_DELAY_MS;
   if (state.areTimersSuspended && !hasFailedInstantly) return startAttempt(failedState, nowMs);
-  return { ...failedState, phase: 'waiting', phaseStartedAtMs: nowMs };
+
+  const phaseStartedAtMs = state.phase === 'open' ? nowMs : state.phaseStartedAtMs;
+  return { ...failedState, phase: 'waiting', phaseStartedAtMs };
 }
 
 function applyConditions(
@@ -72,8 +83,8 @@ function applyConditions(
   if (state.phase === 'unavailable') {
     return startAttempt({ ...state, status: 'reconnecting', silentSinceMs: nowMs }, nowMs);
   }
-  const isSuspending = state.areTimersSuspended && !previous.areTimersSuspended;
-  return isSuspending && state.phase !== 'open' ? startAttempt(state, nowMs) : state;
+  const hasModeChanged = state.areTimersSuspended !== previous.areTimersSuspended;
+  return hasModeChanged && state.phase !== 'open' ? startAttempt(state, nowMs) : state;
 }
 
 function applyFrame(state: LinkState, nowMs: number): LinkState {
@@ -135,9 +146,11 @@ function applyStatusDeadline(state: LinkState, nowMs: number): LinkState {
 
 function applyPhaseDeadline(state: LinkState, nowMs: number): LinkState {
   if (nowMs < getPhaseDeadlineMs(state)) return state;
-  if (state.phase === 'connecting') return failAttempt(state, 'notFound', nowMs);
   // A silent connection has already outlasted the longest retry delay.
-  return startAttempt(state, nowMs);
+  if (state.phase !== 'connecting') return startAttempt(state, nowMs);
+  return hasConnectTimedOut(state.phaseStartedAtMs, nowMs)
+    ? failAttempt(state, 'notFound', nowMs)
+    : continueAttempt(state, nowMs);
 }
 
 /** The phase deadline comes last, so a frame that ends a long suspension keeps its connection. */

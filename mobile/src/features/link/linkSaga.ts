@@ -71,7 +71,7 @@ function* runLinkRules(context: TruckContext, events: Channel<LinkEvent>): SagaG
       const previous = state;
       state = applyLinkEvent(previous, event, nowMs);
 
-      if (state.attemptId !== previous.attemptId) {
+      if (state.connectionId !== previous.connectionId) {
         closeStream?.();
         closeStream = openFrameStream(gateway, gatewayId, getConnectMode(state), events.put);
       } else if (!hasConnection(state)) {

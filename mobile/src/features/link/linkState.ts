@@ -14,10 +14,10 @@ export interface LinkState {
   lastFrameAtMs: number | null;
   /** Follows the Bluetooth connection. `unavailable`: Bluetooth is off or not permitted. */
   phase: 'unavailable' | 'waiting' | 'connecting' | 'open';
-  /** Each frame restarts the `open` phase. */
+  /** Each frame restarts `open`. After a failed attempt, `waiting` dates from that attempt's start. */
   phaseStartedAtMs: number;
-  /** Identifies the current attempt. It never resets. */
-  attemptId: number;
+  /** Changes whenever the Bluetooth connection must be replaced. It never resets. */
+  connectionId: number;
   /** Both counts reset with a frame. */
   attemptCount: number;
   failureCount: number;
@@ -42,7 +42,7 @@ export const INITIAL_LINK_STATE: LinkState = {
   lastFrameAtMs: null,
   phase: 'unavailable',
   phaseStartedAtMs: 0,
-  attemptId: 0,
+  connectionId: 0,
   attemptCount: 0,
   failureCount: 0,
   problem: null,

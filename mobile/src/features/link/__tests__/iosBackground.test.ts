@@ -82,10 +82,10 @@ it('starts a pending connect when Bluetooth comes back', () => {
   expect(getAttemptModes()).toEqual(['pending']);
 });
 
-it('retries at once on returning to the foreground', async () => {
+it.each([500, MINUTE_MS])('retries at once on returning after %i ms', async (backgroundMs) => {
   device.isForeground.emit(false);
   gateway.setPowered(false);
-  await app.advanceTime(MINUTE_MS);
+  await app.advanceTime(backgroundMs);
 
   device.isForeground.emit(true);
 

@@ -60,15 +60,6 @@ describe('after the gateway loses power', () => {
     ]);
   });
 
-  it('gives each hanging attempt 10 s', async () => {
-    gateway.holdsAttempts = true;
-    gateway.setPowered(false);
-
-    await app.advanceTime(30_000);
-
-    expect(getAttemptTimesSec()).toEqual([1, 13, 27]);
-  });
-
   it('restarts the schedule once a frame arrives', async () => {
     gateway.setPowered(false);
     await app.advanceTime(5_000);
@@ -102,7 +93,56 @@ describe('after the gateway loses power', () => {
   });
 });
 
+describe('when connects hang, as they do on a real radio', () => {
+  beforeEach(() => {
+    gateway.holdsAttempts = true;
+    gateway.setPowered(false);
+  });
+
+  // The store has no attempt count in the first 5 s, while the status is still `connected`.
+  it.each([
+    [3, 7],
+    [4, 15],
+    [5, 31],
+    [6, 61],
+    [7, 91],
+    [8, 121],
+  ])('attempt %i starts %i s after the drop', async (attempt, elapsedSec) => {
+    await app.advanceTime(elapsedSec * 1_000 - 1);
+    const previousAttempt = app.selectState(selectConnection).attempt;
+
+    await app.advanceTime(1);
+
+    expect(previousAttempt).toBe(attempt - 1);
+    expect(app.selectState(selectConnection).attempt).toBe(attempt);
+  });
+
+  it('a retry interrupts a running connect only to scan', async () => {
+    await app.advanceTime(15_000);
+
+    expect(attempts).toEqual([
+      { elapsedSec: 1, mode: 'direct' },
+      { elapsedSec: 15, mode: 'scan' },
+    ]);
+  });
+
+  it.each([
+    [70_999, true],
+    [71_000, false],
+  ])('the attempt at 61 s is running at %i ms: %s', async (elapsedMs, isRunning) => {
+    await app.advanceTime(elapsedMs);
+
+    expect(gateway.isConnected).toBe(isRunning);
+  });
+});
+
 describe('an open connection', () => {
+  it("is replaced by a scan if it carries another gateway's frames", async () => {
+    await app.sendFrames(60, { gw: 'GW-5000' });
+
+    expect(attempts).toEqual([{ elapsedSec: 60, mode: 'scan' }]);
+  });
+
   it('is replaced after each 60 s of silence', async () => {
     await app.advanceTime(130_000);
 

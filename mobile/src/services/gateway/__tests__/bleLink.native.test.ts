@@ -27,7 +27,7 @@ it('recovers from a connect that hangs', async () => {
   const app = await startConnectingApp();
   const hangingConnection = bleModule.connections.get('AA:01');
 
-  await app.advanceTime(11_000);
+  await app.advanceTime(15_000);
   await acceptAndSendFrame();
 
   expect(bleModule.connections.get('AA:01')).not.toBe(hangingConnection);
