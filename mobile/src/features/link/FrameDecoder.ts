@@ -1,14 +1,16 @@
-/** In characters. Together, these limits bound the buffer and how often a character is parsed. */
-const MAX_FRAME_LENGTH = 16 * 1024;
+/** Together, these limits bound the buffer and how often a character is parsed. */
+const MAX_FRAME_BYTES = 16 * 1024;
 const MAX_FRAME_DEPTH = 32;
 
 /** A brace, a quote, an escaped quote or backslash, or a backslash that ends the text. */
 const TOKEN_PATTERN = /[{}"]|\\["\\]|\\$/g;
 
+const textEncoder = new TextEncoder();
+
 export type JsonObject = Record<string, unknown>;
 
 function parseCandidate(text: string): JsonObject | null {
-  if (text.length > MAX_FRAME_LENGTH || !text.includes('"gw"')) return null;
+  if (!text.includes('"gw"') || textEncoder.encode(text).length > MAX_FRAME_BYTES) return null;
   try {
     return JSON.parse(text) as JsonObject;
   } catch {
@@ -82,10 +84,10 @@ export class FrameDecoder {
     return parseCandidate(this.buffer.slice(startIndex, index + 1));
   }
 
-  /** Drops the text before the oldest `{` that can still start a frame. */
+  /** Drops the text before the oldest `{` that can still start a frame of 1-byte characters. */
   private trimBuffer(): void {
     const { length } = this.buffer;
-    const canStartFrame = (index: number): boolean => length - index < MAX_FRAME_LENGTH;
+    const canStartFrame = (index: number): boolean => length - index < MAX_FRAME_BYTES;
     const startIndex = Math.min(
       this.activeStack.find(canStartFrame) ?? length,
       this.inactiveStack.find(canStartFrame) ?? length,

@@ -55,6 +55,12 @@ it.each([20, 100_000])('discards a frame over 16 KiB in chunks of %i bytes', (ch
   expect(decodeChunks(buildFrameText(16_385) + FRAME_TEXT, [chunkSize])).toEqual([FRAME]);
 });
 
+it('measures the size limit in bytes', () => {
+  const text = buildFrameText(16_384).replace('x', 'é');
+
+  expect(decodeChunks(text + FRAME_TEXT)).toEqual([FRAME]);
+});
+
 it('discards a frame with objects nested 33 deep', () => {
   const text = `{"gw":"GW-4411","a":${'{"a":'.repeat(32)}1${'}'.repeat(33)}`;
 
