@@ -4,7 +4,12 @@ import { ScanMode, type BleManager, type Subscription } from 'react-native-ble-p
 import { logError } from '@/lib/logError';
 
 import { readPhoneValue, writePhoneValue } from '../phoneStorage';
-import { getCloseReason, isAlreadyDisconnected, isPairingRefused } from './bleErrors';
+import {
+  getCloseReason,
+  isAlreadyDisconnected,
+  isPairingRefused,
+  isUnknownDevice,
+} from './bleErrors';
 import type { CloseReason, ConnectMode, GatewayListener, GatewayUuids } from './TruckGateway';
 
 const MAX_MTU = 517;
@@ -39,9 +44,10 @@ export class BleConnection {
       await previousRelease;
       if (this.isClosed) return;
 
-      const { gatewayId, mode } = this.target;
-      const storedDeviceId = mode === 'scan' ? null : readPhoneValue(getDeviceIdKey(gatewayId));
-      const deviceId = storedDeviceId ?? (await this.scanForGateway());
+      const hasConnected = await this.tryStoredDeviceId();
+      if (hasConnected || this.isClosed) return;
+
+      const deviceId = await this.scanForGateway();
       if (this.isClosed) return;
 
       await this.connectToGateway(deviceId);
@@ -57,6 +63,21 @@ export class BleConnection {
       if (!isAlreadyDisconnected(error)) logError('Closing the gateway connection failed', error);
     });
     return this.release;
+  }
+
+  /** Resolves to false if the gateway must be found by a scan. */
+  private async tryStoredDeviceId(): Promise<boolean> {
+    const { gatewayId, mode } = this.target;
+    const deviceId = mode === 'scan' ? null : readPhoneValue(getDeviceIdKey(gatewayId));
+    if (deviceId === null) return false;
+    try {
+      await this.connectToGateway(deviceId);
+      return true;
+    } catch (error) {
+      // iOS refuses an id that it has forgotten, or that came in a backup of another iPhone.
+      if (isUnknownDevice(error)) return false;
+      throw error;
+    }
   }
 
   private async scanForGateway(): Promise<string> {

@@ -15,6 +15,10 @@ export function isAlreadyDisconnected(error: unknown): boolean {
   return error instanceof BleError && ALREADY_DISCONNECTED_CODES.includes(error.errorCode);
 }
 
+export function isUnknownDevice(error: unknown): boolean {
+  return error instanceof BleError && error.errorCode === BleErrorCode.DeviceNotFound;
+}
+
 export function isPairingRefused(error: BleError | null): boolean {
   return (
     error?.attErrorCode === BleATTErrorCode.InsufficientAuthentication ||

@@ -5,6 +5,7 @@ export const ERROR_CODES = {
   operationCancelled: 2,
   bluetoothPoweredOff: 102,
   deviceDisconnected: 201,
+  deviceNotFound: 204,
   deviceNotConnected: 205,
   mtuChangeFailed: 206,
   characteristicNotFound: 404,

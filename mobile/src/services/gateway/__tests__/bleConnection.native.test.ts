@@ -99,6 +99,17 @@ describe('a gateway that an earlier launch found', () => {
     expect([...bleModule.connections.keys()]).toEqual(['AA:02']);
   });
 
+  it('is found by a scan in the same attempt if the system no longer knows its id', async () => {
+    const refusal = new Error(JSON.stringify({ errorCode: ERROR_CODES.deviceNotFound }));
+    jest.spyOn(bleModule, 'connectToDevice').mockRejectedValueOnce(refusal);
+    await startAttempt('pending');
+
+    bleModule.advertiseDevice({ ...ASSIGNED_DEVICE, id: 'AA:02' });
+    await flushPromises();
+
+    expect([...bleModule.connections.keys()]).toEqual(['AA:02']);
+  });
+
   it('is not used for another gateway id', async () => {
     await startAttempt('direct', 'GW-5000');
 
