@@ -1,6 +1,9 @@
 /** The permissions that no library's config plugin adds. */
 export const ANDROID_PERMISSIONS = [
   'android.permission.ACCESS_NETWORK_STATE',
+  // A `connectedDevice` service throws unless the app holds this or a Bluetooth permission, and
+  // Android restarts the service by itself after the driver revokes Nearby devices.
+  'android.permission.CHANGE_NETWORK_STATE',
   'android.permission.FOREGROUND_SERVICE_CONNECTED_DEVICE',
   'android.permission.POST_NOTIFICATIONS',
   // expo-task-manager schedules persisted jobs, which Android refuses without it.

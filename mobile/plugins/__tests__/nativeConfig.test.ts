@@ -74,6 +74,7 @@ describe('the Android manifest of a release', () => {
       'BLUETOOTH_ADMIN',
       'BLUETOOTH_CONNECT',
       'BLUETOOTH_SCAN',
+      'CHANGE_NETWORK_STATE',
       'FOREGROUND_SERVICE',
       'FOREGROUND_SERVICE_CONNECTED_DEVICE',
       'FOREGROUND_SERVICE_LOCATION',
