@@ -1,13 +1,20 @@
 import type { LoginRequest } from '@cabsight/contract';
 
 import type { Queryable } from '../database/database';
+import { createWorkQueue } from '../http/workQueue';
 import { normalizeLoginName } from './credentials';
 import type { LoginThrottle } from './loginThrottle';
 import { verifyPassword } from './passwords';
 import { type Account, findActiveAccount } from './queries';
 
+/**
+ * Without the queue, a burst of sign-ins would fill the database pool ahead of uploads, and
+ * parallel guesses would all pass the throttle before the first failure was counted.
+ */
+const enqueueLogin = createWorkQueue('sign-ins', 3);
+
 /** Returns the account that `login` opens, or null. Throws a 429 error when throttled. */
-export async function verifyLogin(
+export function verifyLogin(
   database: Queryable,
   throttle: LoginThrottle,
   login: LoginRequest,
@@ -18,17 +25,15 @@ export async function verifyLogin(
     username: normalizeLoginName(login.username),
     address,
   };
-  await throttle.assertAllowed(attempt);
-
-  const account = await findActiveAccount(database, login.fleetId, login.username);
-  const isPasswordCorrect = await verifyPassword(login.password, account?.passwordHash ?? null);
-  // Parallel guesses all pass the first check. Those past the limit must not learn their result.
-  await throttle.assertAllowed(attempt);
-
-  if (!account || !isPasswordCorrect) {
-    await throttle.recordFailure(attempt);
-    return null;
-  }
-  await throttle.recordSuccess(attempt);
-  return account;
+  return enqueueLogin(async () => {
+    await throttle.assertAllowed(attempt);
+    const account = await findActiveAccount(database, login.fleetId, login.username);
+    const isPasswordCorrect = await verifyPassword(login.password, account?.passwordHash ?? null);
+    if (!account || !isPasswordCorrect) {
+      await throttle.recordFailure(attempt);
+      return null;
+    }
+    await throttle.recordSuccess(attempt);
+    return account;
+  });
 }

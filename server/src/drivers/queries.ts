@@ -1,6 +1,7 @@
 import { idSchema } from '@cabsight/contract';
 
 import type { Database, Queryable } from '../database/database';
+import { formatTime } from '../database/formatTime';
 import { createNotFoundError } from '../http/errors';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../http/paging';
 import { findTruck } from '../trucks/queries';
@@ -9,7 +10,8 @@ import type { FleetDriver } from './schemas';
 const DRIVER_COLUMNS = `
   id, fleet_id AS "fleetId", username, display_name AS "displayName", driver_code AS "driverCode",
   is_active AS "isActive", password_hash IS NOT NULL AS "hasPassword",
-  assigned_truck_id AS "assignedTruckId", updated_at AS "updatedAt", last_sync_at AS "lastSyncAt"`;
+  assigned_truck_id AS "assignedTruckId", ${formatTime('updated_at')} AS "updatedAt",
+  ${formatTime('last_sync_at')} AS "lastSyncAt"`;
 
 /** Throws a 404 error if the driver does not exist. */
 export async function getDriver(

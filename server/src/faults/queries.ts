@@ -1,4 +1,5 @@
 import type { Queryable } from '../database/database';
+import { formatTime } from '../database/formatTime';
 import { buildPage, decodeCursor, type Page } from '../http/paging';
 import { timeKeySchema } from '../http/recordQuery';
 import type { Reading } from '../readings/schemas';
@@ -6,8 +7,9 @@ import type { Fault, FaultQuery } from './schemas';
 
 export const FAULT_COLUMNS = `
   id, driver_id AS "driverId", truck_id AS "truckId", spn, fmi, source_address AS "sourceAddress",
-  state, first_seen AS "firstSeen", last_seen AS "lastSeen", cleared_at AS "clearedAt",
-  occurrences, revision, feed_position AS "feedPosition"`;
+  state, ${formatTime('first_seen')} AS "firstSeen", ${formatTime('last_seen')} AS "lastSeen",
+  ${formatTime('cleared_at')} AS "clearedAt", occurrences, revision,
+  feed_position AS "feedPosition"`;
 
 export async function listFaults(
   database: Queryable,

@@ -1,4 +1,5 @@
 import { createRoute } from '@hono/zod-openapi';
+import type { TypedResponse } from 'hono';
 
 import type { Database } from '../database/database';
 import { pageQuerySchema } from '../http/paging';
@@ -9,8 +10,8 @@ import {
   FLEET_ROUTE,
   type Router,
 } from '../http/router';
-import { readFeed } from './queries';
-import { feedPageSchema, feedParamsSchema } from './schemas';
+import { readFeedJson } from './queries';
+import { type FeedPage, feedPageSchema, feedParamsSchema } from './schemas';
 
 const feedRoute = createRoute({
   ...FLEET_ROUTE,
@@ -31,7 +32,9 @@ export function createFeedRoutes(database: Database): Router {
   router.openapi(feedRoute, async (context) => {
     const { entity } = context.req.valid('param');
     const query = context.req.valid('query');
-    return context.json(await readFeed(database, context.get('fleetId'), entity, query), 200);
+    const json = await readFeedJson(database, context.get('fleetId'), entity, query);
+    const response = context.newResponse(json, 200, { 'Content-Type': 'application/json' });
+    return response as Response & TypedResponse<FeedPage, 200, 'json'>;
   });
 
   return router;

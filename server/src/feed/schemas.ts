@@ -16,5 +16,4 @@ export const feedPageSchema = z.object({
   hasMore: z.boolean(),
 });
 
-export type FeedRow = z.infer<typeof feedRowSchema>;
 export type FeedPage = z.infer<typeof feedPageSchema>;

@@ -1,5 +1,6 @@
 import { createCredential, type Credential } from '../auth/credentials';
 import type { Queryable } from '../database/database';
+import { formatTime } from '../database/formatTime';
 
 interface ApiKeySummary {
   keyId: string;
@@ -18,7 +19,7 @@ export async function createApiKey(database: Queryable, fleetId: string): Promis
 
 export async function listApiKeys(database: Queryable, fleetId: string): Promise<ApiKeySummary[]> {
   const { rows } = await database.query<ApiKeySummary>(
-    `SELECT id AS "keyId", created_at AS "createdAt"
+    `SELECT id AS "keyId", ${formatTime('created_at')} AS "createdAt"
      FROM api_keys WHERE fleet_id = $1 ORDER BY created_at`,
     [fleetId],
   );

@@ -2,17 +2,19 @@ import { idSchema } from '@cabsight/contract';
 import { z } from 'zod';
 
 import type { Queryable } from '../database/database';
+import { formatTime } from '../database/formatTime';
 import { buildPage, decodeCursor, type Page } from '../http/paging';
 import type { RecordQuery } from '../http/recordQuery';
 import { startTimeSchema } from '../http/timeBounds';
 import type { Reading } from './schemas';
 
 export const READING_COLUMNS = `
-  id, driver_id AS "driverId", truck_id AS "truckId", ts, speed_kph AS "speedKph", rpm,
-  fuel_pct AS "fuelPct", def_pct AS "defPct", engine_load_pct AS "engineLoadPct",
-  coolant_c AS "coolantC", oil_temp_c AS "oilTempC", intake_c AS "intakeC", oil_kpa AS "oilKpa",
-  boost_kpa AS "boostKpa", air_brake_kpa AS "airBrakeKpa", odometer_km AS "odometerKm",
-  engine_hours AS "engineHours", lat, lon, feed_position AS "feedPosition"`;
+  id, driver_id AS "driverId", truck_id AS "truckId", ${formatTime('ts')} AS ts,
+  speed_kph AS "speedKph", rpm, fuel_pct AS "fuelPct", def_pct AS "defPct",
+  engine_load_pct AS "engineLoadPct", coolant_c AS "coolantC", oil_temp_c AS "oilTempC",
+  intake_c AS "intakeC", oil_kpa AS "oilKpa", boost_kpa AS "boostKpa",
+  air_brake_kpa AS "airBrakeKpa", odometer_km AS "odometerKm", engine_hours AS "engineHours",
+  lat, lon, feed_position AS "feedPosition"`;
 
 const sortKeySchema = z.object({ truckId: idSchema, ts: startTimeSchema, feedPosition: z.int() });
 
@@ -25,17 +27,20 @@ export async function listReadings(
   const scope = `readings/${fleetId}`;
   const after = decodeCursor(scope, query.cursor, sortKeySchema);
   const { rows } = await database.query<Reading>(
-    `SELECT reading.*
+    `SELECT ${READING_COLUMNS}
      FROM (
-       SELECT id, CASE WHEN id = $6 THEN $7::timestamptz ELSE '-infinity' END AS cursor_ts
+       SELECT id AS key, CASE WHEN id = $6 THEN $7::timestamptz ELSE '-infinity' END AS cursor_ts
        FROM trucks
        WHERE fleet_id = $1 AND ($2::text IS NULL OR id = $2) AND ($6::text IS NULL OR id >= $6)
+         AND ($3::text IS NULL OR id IN (
+           SELECT truck_id FROM assignments WHERE fleet_id = $1 AND driver_id = $3
+         ))
        ORDER BY id
      ) AS truck
      CROSS JOIN LATERAL (
-       SELECT ${READING_COLUMNS}
+       SELECT *
        FROM readings
-       WHERE fleet_id = $1 AND truck_id = truck.id
+       WHERE fleet_id = $1 AND truck_id = truck.key
          AND ($3::text IS NULL OR driver_id = $3)
          AND ts >= greatest($4::timestamptz, truck.cursor_ts)
          AND ($5::timestamptz IS NULL OR ts < $5)
@@ -43,7 +48,7 @@ export async function listReadings(
        ORDER BY ts, feed_position
        LIMIT $9
      ) AS reading
-     ORDER BY truck.id, reading.ts, reading."feedPosition"
+     ORDER BY truck.key, reading.ts, reading.feed_position
      LIMIT $9`,
     [
       fleetId,
@@ -77,7 +82,7 @@ export async function findLatestReadings(
        SELECT ${READING_COLUMNS}
        FROM readings
        WHERE fleet_id = $1 AND truck_id = truck.id AND ts <= now()
-       ORDER BY ts DESC, feed_position DESC
+       ORDER BY readings.ts DESC, feed_position DESC
        LIMIT 1
      ) AS reading`,
     [fleetId, truckIds],

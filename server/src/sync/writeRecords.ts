@@ -26,7 +26,7 @@ const WRITE_RECORDS = `
     SELECT $1, $2, (SELECT first_position FROM counter) + index, id, "truckId", ts, "speedKph",
       rpm, "fuelPct", "defPct", "engineLoadPct", "coolantC", "oilTempC", "intakeC", "oilKpa",
       "boostKpa", "airBrakeKpa", "odometerKm", "engineHours", lat, lon
-    FROM jsonb_to_recordset($4) AS item (
+    FROM json_to_recordset($4) AS item (
       index integer, id uuid, "truckId" text, ts timestamptz, "speedKph" float8, rpm integer,
       "fuelPct" float8, "defPct" float8, "engineLoadPct" float8, "coolantC" float8,
       "oilTempC" float8, "intakeC" float8, "oilKpa" float8, "boostKpa" float8,
@@ -44,7 +44,7 @@ const WRITE_RECORDS = `
     SELECT $1, $2, (SELECT first_position FROM counter) + index, id, "truckId", revision, state,
       "startedAt", "endedAt", "startOdometerKm", "endOdometerKm", "distanceKm", "distanceSource",
       "durationSec", "movingSec", "idlingSec", "topSpeedKph"
-    FROM jsonb_to_recordset($5) AS item (
+    FROM json_to_recordset($5) AS item (
       index integer, id uuid, "truckId" text, revision integer, state text,
       "startedAt" timestamptz, "endedAt" timestamptz, "startOdometerKm" float8,
       "endOdometerKm" float8, "distanceKm" float8, "distanceSource" text, "durationSec" integer,
@@ -64,7 +64,7 @@ const WRITE_RECORDS = `
   written_points AS (
     INSERT INTO trip_points (fleet_id, feed_position, trip_id, seq, ts, lat, lon, speed_kph)
     SELECT $1, (SELECT first_position FROM counter) + index, "tripId", seq, ts, lat, lon, "speedKph"
-    FROM jsonb_to_recordset($6) AS item (
+    FROM json_to_recordset($6) AS item (
       index integer, "tripId" uuid, seq integer, ts timestamptz, lat float8, lon float8,
       "speedKph" float8
     )
@@ -80,7 +80,7 @@ const WRITE_RECORDS = `
     )
     SELECT $1, $2, (SELECT first_position FROM counter) + index, id, "truckId", revision, spn, fmi,
       "sourceAddress", state, "firstSeen", "lastSeen", "clearedAt", occurrences
-    FROM jsonb_to_recordset($7) AS item (
+    FROM json_to_recordset($7) AS item (
       index integer, id uuid, "truckId" text, revision integer, spn integer, fmi integer,
       "sourceAddress" integer, state text, "firstSeen" timestamptz, "lastSeen" timestamptz,
       "clearedAt" timestamptz, occurrences integer

@@ -1,18 +1,20 @@
 import type { Queryable } from '../database/database';
+import { formatTime } from '../database/formatTime';
 import { buildPage, decodeCursor, type Page } from '../http/paging';
 import { timeKeySchema } from '../http/recordQuery';
 import type { Position, Trip, TripQuery } from './schemas';
 
 export const TRIP_COLUMNS = `
-  id, driver_id AS "driverId", truck_id AS "truckId", state, started_at AS "startedAt",
-  ended_at AS "endedAt", start_odometer_km AS "startOdometerKm", end_odometer_km AS "endOdometerKm",
+  id, driver_id AS "driverId", truck_id AS "truckId", state,
+  ${formatTime('started_at')} AS "startedAt", ${formatTime('ended_at')} AS "endedAt",
+  start_odometer_km AS "startOdometerKm", end_odometer_km AS "endOdometerKm",
   distance_km AS "distanceKm", distance_source AS "distanceSource", duration_sec AS "durationSec",
   moving_sec AS "movingSec", idling_sec AS "idlingSec", top_speed_kph AS "topSpeedKph", revision,
   feed_position AS "feedPosition"`;
 
 export const TRIP_POINT_COLUMNS = `
-  trip_id || ':' || seq AS id, trip_id AS "tripId", seq, ts, lat, lon, speed_kph AS "speedKph",
-  feed_position AS "feedPosition"`;
+  trip_id || ':' || seq AS id, trip_id AS "tripId", seq, ${formatTime('ts')} AS ts, lat, lon,
+  speed_kph AS "speedKph", feed_position AS "feedPosition"`;
 
 export async function listTrips(
   database: Queryable,
