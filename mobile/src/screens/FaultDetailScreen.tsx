@@ -5,7 +5,7 @@ import { EmptyView, ErrorView, LoadingView, Screen, TitleBar } from '@/component
 import { FaultDetail } from '@/features/faults/components/FaultDetail';
 import { faultLookupRequested, selectFaultLookup } from '@/features/faults/faultHistorySlice';
 import { selectLoadedFault } from '@/features/faults/faultSelectors';
-import { faultViewed } from '@/features/faults/faultsSlice';
+import { alertDismissed } from '@/features/faults/faultsSlice';
 import { useAppDispatch, useVisibleSelector } from '@/hooks';
 import { translate } from '@/i18n';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -52,7 +52,7 @@ export function FaultDetailScreen({
   const { faultId } = route.params;
 
   useEffect(() => {
-    dispatch(faultViewed({ faultId }));
+    dispatch(alertDismissed({ faultId }));
   }, [dispatch, faultId]);
 
   return (

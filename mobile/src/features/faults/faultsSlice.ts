@@ -44,11 +44,12 @@ export const faultsSlice = createSlice({
     alertsRaised(state, action: PayloadAction<{ faultIds: string[] }>) {
       state.alertFaultIds = [...new Set([...state.alertFaultIds, ...action.payload.faultIds])];
     },
-    alertsDismissed(state) {
-      state.alertFaultIds = [];
-    },
-    faultViewed(state, action: PayloadAction<{ faultId: string }>) {
-      state.alertFaultIds = state.alertFaultIds.filter((id) => id !== action.payload.faultId);
+    /** Also dismisses every non-critical alert. Each other critical fault keeps its own. */
+    alertDismissed(state, action: PayloadAction<{ faultId: string }>) {
+      const otherCriticalIds = state.activeFaults
+        .filter((fault) => fault.severity === 'critical' && fault.id !== action.payload.faultId)
+        .map((fault) => fault.id);
+      state.alertFaultIds = state.alertFaultIds.filter((id) => otherCriticalIds.includes(id));
     },
     tapResolved(state, action: PayloadAction<NotificationTap>) {
       state.pendingTap = action.payload;
@@ -73,8 +74,7 @@ export const {
   activeFaultsChanged,
   faultsCleared,
   alertsRaised,
-  alertsDismissed,
-  faultViewed,
+  alertDismissed,
   tapResolved,
   tapHandled,
 } = faultsSlice.actions;

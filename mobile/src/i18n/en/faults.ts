@@ -26,6 +26,7 @@ export const faults = {
   notificationsOff: {
     title: 'Notifications are off',
     message: 'Faults will not make a sound.',
+    turnOn: 'Turn on',
   },
   detail: {
     title: 'Fault',

@@ -1,11 +1,15 @@
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { signOutRequested } from '@/features/auth/authSlice';
+import {
+  permissionSetupClosed,
+  permissionSetupOpened,
+} from '@/features/permissions/permissionsSlice';
 import { DRIVER_WITH_TRUCK } from '@dev/seedData';
 import { RenderedApp } from '@tests/support/RenderedApp';
 
-import { CRITICAL_DTC, INFO_DTC, WARNING_DTC } from './faultFixtures';
+import { CRITICAL_DTC, INFO_DTC, OTHER_CRITICAL_DTC, WARNING_DTC } from './faultFixtures';
 
 const CRITICAL_ALERT = 'Critical, Oil pressure is very low, Stop as soon as it is safe';
 const NOTIFICATION_ID = 'fault:100:1:truck-4411';
@@ -19,6 +23,12 @@ beforeEach(async () => {
 
 function isAlertShown() {
   return screen.queryByRole('button', { name: 'Dismiss alert' }) !== null;
+}
+
+function getOverlay() {
+  let element = screen.getByRole('button', { name: 'Dismiss alert' });
+  while (StyleSheet.flatten(element.props.style)?.position !== 'absolute') element = element.parent;
+  return element;
 }
 
 describe('the on-screen alert', () => {
@@ -59,6 +69,36 @@ describe('the on-screen alert', () => {
     expect(isAlertShown()).toBe(isShown);
   });
 
+  it.each([
+    ['dismissed', 'Dismiss alert'],
+    ['opened', /^Critical, Oil pressure is very low/],
+  ])('names a second critical fault once the first is %s', async (_action, buttonName) => {
+    await app.sendFrame({ dtc: [CRITICAL_DTC, OTHER_CRITICAL_DTC] });
+
+    await app.pressButton(buttonName);
+
+    expect(
+      screen.getByRole('button', { name: /^Critical, Engine is overheating/ }),
+    ).toBeOnTheScreen();
+  });
+
+  it('moves to the bottom while Fault detail is open', async () => {
+    await app.sendFrame({ dtc: [CRITICAL_DTC, OTHER_CRITICAL_DTC] });
+
+    await app.pressButton(/^Critical, Oil pressure is very low/);
+
+    expect(StyleSheet.flatten(getOverlay().props.style)).toHaveProperty('bottom');
+  });
+
+  it('returns to the top while the permission sheet is open', async () => {
+    await app.sendFrame({ dtc: [CRITICAL_DTC, OTHER_CRITICAL_DTC] });
+    await app.pressButton(/^Critical, Oil pressure is very low/);
+
+    await app.dispatch(permissionSetupOpened());
+
+    expect(StyleSheet.flatten(getOverlay().props.style)).toHaveProperty('top');
+  });
+
   it('waits for the foreground', async () => {
     await app.changeServices(({ device }) => device.isForeground.emit(false));
     await app.sendFrames(12, { dtc: [WARNING_DTC] });
@@ -77,6 +117,18 @@ describe('the on-screen alert', () => {
 
     expect(app.services.device.settingsOpenCount).toBe(1);
   });
+
+  it('leads to the system prompt if the driver skipped it', async () => {
+    app.services.notifications.permission.status = 'undetermined';
+    await app.restart();
+    await app.dispatch(permissionSetupClosed());
+    await app.sendFrames(1, { dtc: [CRITICAL_DTC] });
+
+    await app.pressButton('Turn on');
+    await app.pressButton('Continue');
+
+    expect(app.services.notifications.permission.status).toBe('granted');
+  });
 });
 
 describe('a notification tap', () => {
@@ -89,6 +141,14 @@ describe('a notification tap', () => {
   });
 
   it('removes the on-screen alert of its fault', async () => {
+    await app.changeServices(({ notifications }) => notifications.taps.emit(NOTIFICATION_ID));
+
+    expect(isAlertShown()).toBe(false);
+  });
+
+  it('leaves no warning alert over its critical fault', async () => {
+    await app.sendFrame({ dtc: [CRITICAL_DTC, WARNING_DTC] });
+
     await app.changeServices(({ notifications }) => notifications.taps.emit(NOTIFICATION_ID));
 
     expect(isAlertShown()).toBe(false);

@@ -34,7 +34,7 @@ describe('writes', () => {
     ]);
   });
 
-  it('save lastSeen when the link goes quiet', async () => {
+  it('save lastSeen when frames stop', async () => {
     await app.sendFrames(20, { dtc: [WARNING_DTC] });
 
     await app.advanceTime(5_000);
@@ -42,7 +42,7 @@ describe('writes', () => {
     expect(getFaultRows(app)).toMatchObject([{ lastSeen: START_TIME_MS + 19_000 }]);
   });
 
-  it('stop while the link stays quiet', async () => {
+  it('stop while no frame arrives', async () => {
     await app.sendFrames(20, { dtc: [WARNING_DTC] });
 
     await app.advanceTime(180_000);

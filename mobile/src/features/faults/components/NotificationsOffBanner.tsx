@@ -1,22 +1,18 @@
 import type { ReactElement } from 'react';
 
-import type { RootState } from '@/app/rootReducer';
 import { Banner } from '@/components/ui';
 import { appSettingsRequested } from '@/features/device/deviceSlice';
-import { selectPermissions } from '@/features/permissions/permissionsSlice';
+import { permissionSetupOpened, selectPermissions } from '@/features/permissions/permissionsSlice';
 import { useAppDispatch, useVisibleSelector } from '@/hooks';
 import { translate } from '@/i18n';
 
-function selectAreNotificationsOff(state: RootState): boolean {
-  const status = selectPermissions(state).notifications;
-  return status === 'denied' || status === 'undetermined';
-}
-
 export function NotificationsOffBanner(): ReactElement | null {
   const dispatch = useAppDispatch();
-  const areNotificationsOff = useVisibleSelector(selectAreNotificationsOff);
-  if (!areNotificationsOff) return null;
+  const status = useVisibleSelector((state) => selectPermissions(state).notifications);
+  if (status !== 'denied' && status !== 'undetermined') return null;
 
+  // iOS Settings has no notification switch until the app has requested the permission.
+  const canPrompt = status === 'undetermined';
   return (
     <Banner
       tone="neutral"
@@ -24,8 +20,8 @@ export function NotificationsOffBanner(): ReactElement | null {
       title={translate('faults.notificationsOff.title')}
       message={translate('faults.notificationsOff.message')}
       action={{
-        label: translate('common.settings'),
-        onPress: () => dispatch(appSettingsRequested()),
+        label: translate(canPrompt ? 'faults.notificationsOff.turnOn' : 'common.settings'),
+        onPress: () => dispatch(canPrompt ? permissionSetupOpened() : appSettingsRequested()),
       }}
     />
   );

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { useAppDispatch, useAppSelector } from '@/hooks';
 
-import { selectPendingTap, tapHandled } from '../faultsSlice';
+import { alertDismissed, selectPendingTap, tapHandled } from '../faultsSlice';
 
 /**
  * Opens the fault of a tapped notification. At a cold start the tap waits in the store until the
@@ -20,6 +20,7 @@ export function useTapNavigation(): void {
     if (tap.faultId === null) {
       navigation.navigate('Tabs', { screen: 'Faults' }, { pop: true });
     } else {
+      dispatch(alertDismissed({ faultId: tap.faultId }));
       navigation.navigate('FaultDetail', { faultId: tap.faultId });
     }
     dispatch(tapHandled());
