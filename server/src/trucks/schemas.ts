@@ -19,7 +19,8 @@ export const truckInputSchema = z.object({
 });
 
 export const truckStatusSchema = truckSchema.extend({
-  latestReading: readingSchema.nullable(),
+  // `nullable()` would make the document's shared Reading schema nullable everywhere.
+  latestReading: z.union([readingSchema, z.null()]),
   activeFaultCount: z.int(),
 });
 

@@ -14,9 +14,12 @@ async function readFeed(entity, cursor = '') {
   return (await fleet.get(`/fleet/feed/${entity}?cursor=${cursor}`)).body;
 }
 
-async function waitUntilBlocking(transaction) {
+/** Waits until `upload` has either ended or is blocked by `transaction`. */
+async function waitUntilSettledOrBlocked(upload, transaction) {
+  let isSettled = false;
+  upload.finally(() => (isSettled = true));
   const statement = `SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))`;
-  while ((await transaction.query(statement)).rowCount === 0);
+  while (!isSettled && (await transaction.query(statement)).rowCount === 0);
 }
 
 it('returns from an empty feed a cursor that leads to the next row', async () => {
@@ -69,7 +72,7 @@ it('skips no row when a later upload starts before an earlier one commits', asyn
   const { laterUpload, page } = await database.runTransaction(async (transaction) => {
     await writeRecords(transaction, uploader, [earlierReading]);
     const upload = teamDriver.uploadItems([laterReading]);
-    await waitUntilBlocking(transaction);
+    await waitUntilSettledOrBlocked(upload, transaction);
     return { laterUpload: upload, page: await readFeed('reading') };
   });
   await laterUpload;
