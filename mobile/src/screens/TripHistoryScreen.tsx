@@ -7,16 +7,15 @@ import {
   tripHistoryClosed,
   tripHistoryOpened,
 } from '@/features/trips/tripHistorySlice';
-import { useAppDispatch, useAppSelector, useFormatters, useVisibleSelector } from '@/hooks';
+import { useAppDispatch, useAppSelector, useCurrentMinuteMs, useFormatters } from '@/hooks';
 import { translate } from '@/i18n';
-import { MINUTE_MS } from '@/lib/time';
 import type { RootScreenProps } from '@/navigation/routes';
 
 export function TripHistoryScreen({ navigation }: RootScreenProps<'TripHistory'>): ReactElement {
   const dispatch = useAppDispatch();
   const history = useAppSelector(selectTripHistory);
   const hasTrips = history.status === 'ready' && history.data.days.length > 0;
-  const nowMs = useVisibleSelector(() => Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS);
+  const nowMs = useCurrentMinuteMs();
   const todayStartMs = useFormatters().getStartOfDayMs(nowMs);
 
   // The days are read again at midnight and in a new time zone.

@@ -1,6 +1,8 @@
 import { buffers } from 'redux-saga';
 import { call, put, race, select, take, type SagaGenerator } from 'typed-redux-saga';
 
+import type { RootState } from '@/app/rootReducer';
+import { profileApplied, selectProfile } from '@/features/assignment/assignmentSlice';
 import { waitForDuration } from '@/features/clock/clockSaga';
 import { appForegrounded } from '@/features/device/deviceSlice';
 import { permissionsRead } from '@/features/permissions/permissionsSlice';
@@ -18,7 +20,17 @@ import { trackingStatusRead } from './locationSlice';
 /** No event reports that location was switched on or off in the phone's quick settings. */
 const RECHECK_INTERVAL_MS = 15_000;
 
-const TRIGGER_TYPES = [...TRIP_CHANGE_TYPES, appForegrounded.type, permissionsRead.type];
+const TRIGGER_TYPES = [
+  ...TRIP_CHANGE_TYPES,
+  appForegrounded.type,
+  permissionsRead.type,
+  profileApplied.type,
+];
+
+function selectIsRestoringTrip(state: RootState): boolean {
+  const hasNoTruck = selectProfile(state)?.truck === null;
+  return !hasNoTruck && selectRecordingStatus(state) === 'loading';
+}
 
 function* startTracking(location: LocationService): SagaGenerator<void> {
   try {
@@ -40,7 +52,7 @@ export function* trackDuringTrips(location: LocationService): SagaGenerator<void
     yield* consumeActions(TRIGGER_TYPES, buffers.sliding(1), function* (triggers) {
       // Tracking outlives a killed process. Stopped before its trip is restored, it might not be
       // allowed to start again in the background.
-      while ((yield* select(selectRecordingStatus)) === 'loading') yield* take(triggers);
+      while (yield* select(selectIsRestoringTrip)) yield* take(triggers);
 
       while (true) {
         if (yield* select(selectIsTripActive)) {

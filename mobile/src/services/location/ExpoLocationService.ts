@@ -3,14 +3,10 @@ import * as Location from 'expo-location';
 import { AppState } from 'react-native';
 
 import { translate } from '@/i18n';
-import { logError } from '@/lib/logError';
 
 import type { Permission } from '../permission';
 import type { LocationService, TrackingStatus } from './LocationService';
 import { LOCATION_TASK_NAME, watchTaskFixes } from './locationTask';
-
-/** How long a task left by a killed process may run before a restored trip must have claimed it. */
-const UNCLAIMED_TASK_TIMEOUT_MS = 30_000;
 
 function buildTaskOptions(isForeground: boolean): Location.LocationTaskOptions {
   const options: Location.LocationTaskOptions = {
@@ -47,15 +43,8 @@ export class ExpoLocationService implements LocationService {
   private readonly mutex = new Mutex();
   /** The app's state when this process started the task; null if it has not. */
   private startedIn: 'foreground' | 'background' | null = null;
-  /** Null between `startTracking` and `stopTracking`. */
-  private unclaimedSinceMs: number | null = Date.now();
-
-  constructor() {
-    watchTaskFixes(() => this.stopUnclaimedTask());
-  }
 
   startTracking(): Promise<TrackingStatus> {
-    this.unclaimedSinceMs = null;
     return this.mutex.runExclusive(async () => {
       const permission = await Location.getForegroundPermissionsAsync();
       if (!permission.granted || !(await Location.hasServicesEnabledAsync())) {
@@ -73,7 +62,6 @@ export class ExpoLocationService implements LocationService {
   }
 
   stopTracking(): Promise<void> {
-    this.unclaimedSinceMs = Date.now();
     return this.mutex.runExclusive(async () => {
       this.startedIn = null;
       if (await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK_NAME)) {
@@ -95,15 +83,5 @@ export class ExpoLocationService implements LocationService {
     await Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, buildTaskOptions(isForeground));
     this.startedIn = appState;
     return true;
-  }
-
-  /** With no driver signed in or no truck assigned, no saga would stop a leftover task. */
-  private stopUnclaimedTask(): void {
-    if (this.unclaimedSinceMs === null) return;
-    if (Math.abs(Date.now() - this.unclaimedSinceMs) < UNCLAIMED_TASK_TIMEOUT_MS) return;
-
-    this.stopTracking().catch((error: unknown) =>
-      logError('Stopping an unclaimed location task failed', error),
-    );
   }
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { RootState } from '@/app/rootReducer';
 import { Button, Text } from '@/components/ui';
@@ -16,6 +16,9 @@ import {
   selectTruckPosition,
 } from '../locationSlice';
 
+/** Fits one coordinate a line at the default text size. */
+const MIN_TEXT_WIDTH = 105;
+
 function selectIsPositionCurrent(state: RootState): boolean {
   const position = selectTruckPosition(state);
   return selectIsTripActive(state) && (!position || !isStale(position.timestampMs, Date.now()));
@@ -24,6 +27,7 @@ function selectIsPositionCurrent(state: RootState): boolean {
 /** The truck's coordinates, and the button that opens them in the maps app. */
 export function PositionRow(): ReactElement {
   const dispatch = useAppDispatch();
+  const { fontScale } = useWindowDimensions();
   const { formatCoordinates } = useFormatters();
   const formatDayAndTime = useDayAndTimeFormatter();
   const position = useVisibleSelector(selectTruckPosition);
@@ -33,7 +37,7 @@ export function PositionRow(): ReactElement {
 
   return (
     <View style={styles.row}>
-      <View accessible style={styles.texts}>
+      <View accessible style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <Text variant="caption" color="textSecondary">
           {translate(isCurrent ? 'trips.position.current' : 'trips.position.lastKnown')}
         </Text>

@@ -1,17 +1,12 @@
 import { SEED_TRUCK } from '@dev/seedData';
 import { START_TIME_MS } from '@tests/support/TestApp';
 
-import { profileReceived, selectProfile } from '@/features/assignment/assignmentSlice';
 import { signOutRequested } from '@/features/auth/authSlice';
 
 import { selectActiveTrip, selectRoute, tripEndRequested, tripStartRequested } from '../tripsSlice';
-import { driveTruck, insertTrip, startOfflineApp } from './tripTestSupport';
+import { assignTruck, driveTruck, insertTrip, startOfflineApp } from './tripTestSupport';
 
 const TRIPS_SQL = 'SELECT * FROM trips ORDER BY rowid';
-
-async function assignTruck(app, truck) {
-  await app.dispatch(profileReceived({ ...app.selectState(selectProfile), truck }));
-}
 
 it('stores an ended trip with its totals', async () => {
   const app = await startOfflineApp();
@@ -160,6 +155,15 @@ it('does not resume an ended trip when its truck is assigned again', async () =>
   await app.advanceTime(1_000);
 
   expect(app.selectState(selectActiveTrip)).toBeNull();
+});
+
+it('keeps measuring while a write has not finished', async () => {
+  const app = await startOfflineApp();
+  app.services.sqlDriver.killConnections();
+
+  await driveTruck(app, 51);
+
+  expect(app.selectState(selectActiveTrip).distanceKm).toBe(1);
 });
 
 describe('with a full disk', () => {

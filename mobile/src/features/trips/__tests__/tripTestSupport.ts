@@ -1,6 +1,8 @@
 import { DRIVER_WITH_TRUCK, SEED_TRUCK } from '@dev/seedData';
 import { START_TIME_MS, TestApp } from '@tests/support/TestApp';
 
+import { profileReceived, selectProfile } from '@/features/assignment/assignmentSlice';
+
 import { buildPosition } from '../rules/__tests__/TestRecorder';
 
 /** Goes offline once the assignment has been read. */
@@ -8,6 +10,10 @@ export async function startOfflineApp() {
   const app = await new TestApp().start();
   app.services.network.isOnline.emit(false);
   return app;
+}
+
+export async function assignTruck(app, truck) {
+  await app.dispatch(profileReceived({ ...app.selectState(selectProfile), truck }));
 }
 
 export async function sendFix(app, fields) {

@@ -50,7 +50,7 @@ export function MapFrame({
 
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },
-  map: { flexGrow: 1, minHeight: 140 },
+  map: { flexGrow: 1, minHeight: 124 },
   empty: {
     flexGrow: 1,
     alignItems: 'center',
