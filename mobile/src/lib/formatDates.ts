@@ -1,10 +1,14 @@
 import { tz } from '@date-fns/tz';
+import { lruMemoize } from '@reduxjs/toolkit';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { startOfDay } from 'date-fns/startOfDay';
 
 import { translate } from '@/i18n';
 import type { LocaleSettings } from '@/services/device/DeviceService';
+
+/** The Dashboard's tiles share a few timestamps, and formatting one takes four Intl calls. */
+const CACHED_TIME_COUNT = 4;
 
 export interface DateFormatters {
   /** `1:05 PM` or `13:05` */
@@ -38,6 +42,10 @@ export function createDateFormatters({
     return format(timestampMs, timePattern, options);
   }
 
+  function formatTimeWithSeconds(timestampMs: number): string {
+    return format(timestampMs, timeWithSecondsPattern, options);
+  }
+
   function formatDay(timestampMs: number): string {
     return format(timestampMs, dayPattern, options);
   }
@@ -51,7 +59,7 @@ export function createDateFormatters({
 
   return {
     formatTime,
-    formatTimeWithSeconds: (timestampMs) => format(timestampMs, timeWithSecondsPattern, options),
+    formatTimeWithSeconds: lruMemoize(formatTimeWithSeconds, { maxSize: CACHED_TIME_COUNT }),
     formatDay,
     formatRelativeDay,
     formatDayAndTime: (timestampMs, nowMs) =>
