@@ -1,4 +1,5 @@
-import { call, delay, race, take, type SagaGenerator } from 'typed-redux-saga';
+import type { Action } from '@reduxjs/toolkit';
+import { delay, race, take, type SagaGenerator } from 'typed-redux-saga';
 
 import { dispatchEvents } from '@/lib/dispatchEvents';
 
@@ -11,16 +12,15 @@ export function* runClock(): SagaGenerator<void> {
   });
 }
 
-function* waitForTicks(durationMs: number): SagaGenerator<void> {
-  const startedAtMs = Date.now();
-  let elapsedMs = 0;
-  while (elapsedMs >= 0 && elapsedMs < durationMs) {
-    yield* take(clockTicked.type);
-    elapsedMs = Date.now() - startedAtMs;
-  }
-}
-
 /** Like `delay`, but also ends while timers are suspended. A clock set back ends it early. */
 export function* waitForDuration(durationMs: number): SagaGenerator<void> {
-  yield* race([delay(durationMs), call(waitForTicks, durationMs)]);
+  const startedAtMs = Date.now();
+
+  function isFinalTick(action: Action): boolean {
+    if (action.type !== clockTicked.type) return false;
+    const elapsedMs = Date.now() - startedAtMs;
+    return elapsedMs < 0 || elapsedMs >= durationMs;
+  }
+
+  yield* race([delay(durationMs), take(isFinalTick)]);
 }
