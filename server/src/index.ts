@@ -1,6 +1,5 @@
 // What another entry point needs to run this server with its own settings.
 export { type Database, openDatabase } from './database/database';
-export { DatabaseUnavailableError } from './database/errors';
 export { applyMigrations } from './database/migrate';
 export { assignTruck } from './drivers/queries';
 export { upsertDriver } from './drivers/upsertDriver';

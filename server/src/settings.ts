@@ -74,7 +74,9 @@ export function readDatabaseUrl(environment: Environment): string {
   const databaseUrl = readText(environment, 'DATABASE_URL') ?? '';
   if (!/^postgres(ql)?:\/\//.test(databaseUrl) || !URL.canParse(databaseUrl)) {
     // The value is left out, since it may hold a password.
-    throw new Error('DATABASE_URL must have the form postgres://user:password@host:5432/database');
+    throw new Error(
+      'DATABASE_URL must have the form postgres://user:password@host:5432/database, with special characters percent-encoded',
+    );
   }
   return databaseUrl;
 }
