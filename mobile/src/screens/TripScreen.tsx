@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Badge, EmptyView, LoadingView, NavigationRow, Screen, TitleBar } from '@/components/ui';
 import { PositionRow } from '@/features/location/components/PositionRow';
@@ -10,9 +11,51 @@ import { TripStatus } from '@/features/trips/components/TripStatus';
 import { selectIsTripActive, selectRecordingStatus } from '@/features/trips/tripsSlice';
 import { useVisibleSelector } from '@/hooks';
 import { translate } from '@/i18n';
+import { SPACING } from '@/theme';
+
+/** In a lower landscape window, one column would push the trip button out of view. */
+const SINGLE_COLUMN_MIN_HEIGHT = 500;
+
+function HistoryLink(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <NavigationRow
+      icon="time-outline"
+      title={translate('trips.history.title')}
+      onPress={() => navigation.navigate('TripHistory')}
+    />
+  );
+}
+
+function TripContent(): ReactElement {
+  const { width, height } = useWindowDimensions();
+  if (width > height && height < SINGLE_COLUMN_MIN_HEIGHT) {
+    return (
+      <View style={styles.columns}>
+        <View style={styles.column}>
+          <LiveMap />
+          <PositionRow />
+        </View>
+        <View style={styles.column}>
+          <TripStatus />
+          <TripButton />
+          <HistoryLink />
+        </View>
+      </View>
+    );
+  }
+  return (
+    <>
+      <TripStatus />
+      <LiveMap />
+      <PositionRow />
+      <TripButton />
+      <HistoryLink />
+    </>
+  );
+}
 
 export function TripScreen(): ReactElement {
-  const navigation = useNavigation();
   const recordingStatus = useVisibleSelector(selectRecordingStatus);
   const isTripActive = useVisibleSelector(selectIsTripActive);
   const badge = isTripActive && <Badge label={translate('trips.recording')} tone="success" />;
@@ -31,19 +74,12 @@ export function TripScreen(): ReactElement {
           message={translate('trips.loadErrorHint')}
         />
       )}
-      {recordingStatus === 'ready' && (
-        <>
-          <TripStatus />
-          <LiveMap />
-          <PositionRow />
-          <TripButton />
-        </>
-      )}
-      <NavigationRow
-        icon="time-outline"
-        title={translate('trips.history.title')}
-        onPress={() => navigation.navigate('TripHistory')}
-      />
+      {recordingStatus === 'ready' && <TripContent />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { flexGrow: 1, flexDirection: 'row', gap: SPACING.md },
+  column: { flex: 1, justifyContent: 'space-between', gap: SPACING.md },
+});
