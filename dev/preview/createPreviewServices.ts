@@ -17,6 +17,10 @@ export function createPreviewServices({ gateway, push }: Simulator, phone: FakeP
     throw new Error('EXPO_PUBLIC_API_URL is not set; start the preview with npm run dev');
 
   device.locale = nativeDeviceService.getLocaleSettings();
+  // Reported as URLs, so that the simulator shows which Settings page a button opens.
+  device.openAppSettings = () => device.openUrl('settings:cabsight');
+  gateway.openBluetoothSettings = () => device.openUrl('settings:bluetooth');
+
   return {
     background: new FakeBackgroundService(),
     crypto: expoCryptoService,

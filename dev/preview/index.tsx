@@ -8,6 +8,7 @@ import { SimulatorPanel } from '../simulator/components/SimulatorPanel';
 import { FakePhone } from '../simulator/FakePhone';
 import { Simulator } from '../simulator/Simulator';
 import { createPreviewServices } from './createPreviewServices';
+import { OutputToast } from './OutputToast';
 import { PreviewLayout } from './PreviewLayout';
 import { waitForOtherTabs } from './waitForOtherTabs';
 
@@ -23,7 +24,13 @@ function startPreview(): void {
 
   registerRootComponent(() => (
     <PreviewLayout
-      app={<App store={store} RouteMap={SvgRouteMap} />}
+      app={
+        <>
+          <App store={store} RouteMap={SvgRouteMap} />
+          <OutputToast label="a phone would open" outputs={phone.device.openedUrls} />
+          <OutputToast label="a phone would share" outputs={phone.device.sharedTexts} />
+        </>
+      }
       panel={<SimulatorPanel simulator={simulator} store={store} />}
     />
   ));
