@@ -3,11 +3,9 @@ import 'expo-sqlite/localStorage/install';
 import { registerRootComponent } from 'expo';
 
 import { App } from '@/app/App';
-import { appConfig } from '@/app/appConfig';
 import { createNativeServices } from '@/app/createNativeServices';
 import { createStore } from '@/app/createStore';
-import { NativeRouteMap } from '@/features/trips/components/NativeRouteMap';
-import { SvgRouteMap } from '@/features/trips/components/SvgRouteMap';
+import { PhoneRouteMap } from '@/app/PhoneRouteMap';
 
 import { SimulatorDrawer } from './simulator/components/SimulatorDrawer';
 import { SimulatorPanel } from './simulator/components/SimulatorPanel';
@@ -22,7 +20,7 @@ simulator.start();
 
 registerRootComponent(() => (
   <>
-    <App store={store} RouteMap={appConfig.hasMapsKey ? NativeRouteMap : SvgRouteMap} />
+    <App store={store} RouteMap={PhoneRouteMap} />
     <SimulatorDrawer>
       <SimulatorPanel simulator={simulator} store={store} />
     </SimulatorDrawer>
