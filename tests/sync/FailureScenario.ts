@@ -1,3 +1,4 @@
+import { assignmentCheckRequested, selectAssignment } from '@/features/assignment/assignmentSlice';
 import { selectAuthStatus, signOutRequested } from '@/features/auth/authSlice';
 import { syncRequested } from '@/features/sync/syncSlice';
 import { tripEndRequested, tripStartRequested } from '@/features/trips/tripsSlice';
@@ -60,11 +61,18 @@ export class FailureScenario {
     }
   }
 
-  /** The driver reopens a killed app, and signs in whenever asked to. */
-  private async advanceOneSecond() {
+  /** The driver reopens a killed app, signs in, or taps Retry on Assignment check. */
+  private async returnToDashboard() {
     const { app } = this;
-    if (!app.isRunning) await app.start();
-    else if (app.selectState(selectAuthStatus) === 'signedOut') await app.signIn(DRIVER_WITH_TRUCK);
+    if (!app.isRunning) return app.start();
+    if (app.selectState(selectAuthStatus) === 'signedOut') return app.signIn(DRIVER_WITH_TRUCK);
+
+    const { profile, isChecking } = app.selectState(selectAssignment);
+    if (!profile && !isChecking) await app.dispatch(assignmentCheckRequested());
+  }
+
+  private async advanceOneSecond() {
+    await this.returnToDashboard();
     await this.network.requests.waitUntilIdle();
 
     jest.advanceTimersByTime(1_000);

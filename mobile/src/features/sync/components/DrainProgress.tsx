@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card, Text } from '@/components/ui';
-import { LevelBar } from '@/components/ui/LevelBar';
+import { Card, LevelBar, Text } from '@/components/ui';
 import { useFormatters } from '@/hooks';
 import { translate } from '@/i18n';
 import { SPACING } from '@/theme';
