@@ -28,6 +28,9 @@ import {
 const PROFILE_KEY = 'profile';
 const CHECK_INTERVAL_MS = 5 * MINUTE_MS;
 
+/** Nothing is recorded until a first check succeeds, so that one is retried sooner. */
+const FIRST_CHECK_RETRY_MS = 10_000;
+
 const CHECK_TRIGGERS = [
   assignmentCheckRequested.type,
   appForegrounded.type,
@@ -84,7 +87,9 @@ export function* watchAssignment(context: SessionContext): SagaGenerator<void> {
   yield* consumeActions(CHECK_TRIGGERS, buffers.sliding(1), function* (triggers) {
     while (true) {
       yield* checkAssignment(context);
-      yield* race([take(triggers), call(waitForDuration, CHECK_INTERVAL_MS)]);
+      const profile = yield* select(selectProfile);
+      const delayMs = profile ? CHECK_INTERVAL_MS : FIRST_CHECK_RETRY_MS;
+      yield* race([take(triggers), call(waitForDuration, delayMs)]);
     }
   });
 }

@@ -39,6 +39,25 @@ it.each([
   expect(app.selectState(selectAssignedTruck).unitNumber).toBe('5120');
 });
 
+it('retries a failed first check after 10 s', async () => {
+  const app = new TestApp();
+  app.server.overrides.set('/me', () => ({ status: 503 }));
+  await app.start();
+  app.server.overrides.clear();
+
+  await app.advanceTime(10_000);
+
+  expect(app.selectState(selectAssignedTruck).unitNumber).toBe('4411');
+});
+
+it('makes no second check within 5 min of a successful one', async () => {
+  const app = await new TestApp().start();
+
+  await app.advanceTime(299_000);
+
+  expect(app.server.requestedPaths).toEqual(['/me']);
+});
+
 it('keeps the connection when the assignment is unchanged', async () => {
   const app = await startOnTrip();
 
