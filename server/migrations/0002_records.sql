@@ -100,3 +100,10 @@ CREATE INDEX faults_time_index ON faults (fleet_id, first_seen, id);
 CREATE INDEX faults_truck_index ON faults (fleet_id, truck_id, first_seen, id);
 CREATE INDEX faults_driver_index ON faults (fleet_id, driver_id, first_seen, id);
 CREATE INDEX faults_active_index ON faults (fleet_id, truck_id, last_seen) WHERE state = 'active';
+
+-- Statistics make a fleet that joined since the last ANALYZE look empty, and the planner then scans
+-- all of its rows to find one id. With none, it expects every fleet to be large.
+ALTER TABLE readings ALTER fleet_id SET STATISTICS 0;
+ALTER TABLE trips ALTER fleet_id SET STATISTICS 0;
+ALTER TABLE trip_points ALTER fleet_id SET STATISTICS 0;
+ALTER TABLE faults ALTER fleet_id SET STATISTICS 0;
