@@ -2,7 +2,6 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { App } from '@/app/App';
-import { appConfig } from '@/app/appConfig';
 import { createNativeServices } from '@/app/createNativeServices';
 import { createStore } from '@/app/createStore';
 import { PhoneRouteMap } from '@/app/PhoneRouteMap';
