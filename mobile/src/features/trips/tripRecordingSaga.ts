@@ -93,7 +93,7 @@ function* handleEvent(recording: Recording, event: TripEvent): SagaGenerator<voi
 /** Connects the trip rules to the store and to SQLite. */
 export function* recordTrips(context: TruckContext): SagaGenerator<void> {
   yield* consumeActions(EVENT_ACTION_TYPES, buffers.expanding(), function* (actions) {
-    const restoreEvent: TripEvent = { type: 'restore', phoneTimeMs: Date.now() };
+    const initialTick: TripEvent = { type: 'tick', phoneTimeMs: Date.now() };
     const { state, activeTrip, route } = yield* loadRecording(context);
     const recording: Recording = {
       context,
@@ -103,7 +103,7 @@ export function* recordTrips(context: TruckContext): SagaGenerator<void> {
     };
 
     // A trip that timed out while the app was not running ends before anything sees it as active.
-    yield* handleEvent(recording, restoreEvent);
+    yield* handleEvent(recording, initialTick);
     const restoredTrip = buildActiveTrip(recording);
     yield* put(truckPositionRestored(state.truckPosition));
     yield* put(recordingRestored({ activeTrip: restoredTrip, route: restoredTrip ? route : [] }));

@@ -5,9 +5,16 @@ import { applyOdometer } from './distance';
 import { countActivity, countDistance } from './driveTime';
 import type { TripProgress } from './tripProgress';
 
-/** The frame that first reports a shutdown still belongs to the trip. */
-function isSignOfActivity(previousActivity: Activity, activity: Activity): boolean {
-  return isShutDown(activity) ? !isShutDown(previousActivity) : activity !== 'outage';
+function isSignOfActivity(
+  previousActivity: Activity,
+  activity: Activity,
+  hasRpm: boolean,
+): boolean {
+  // The frame that first reports a shutdown still belongs to the trip.
+  if (isShutDown(activity)) return !isShutDown(previousActivity);
+  // An RPM stays fresh for 10 s after its last frame, which must not postpone the end.
+  if (activity === 'idling' && previousActivity === 'idling') return hasRpm;
+  return activity !== 'outage';
 }
 
 /** Adds one frame's speed, RPM and odometer to the trip. Each of them may be missing. */
@@ -37,7 +44,9 @@ export function applyMetrics(progress: TripProgress, metrics: Frame['metrics']):
     driveTime = countActivity(driveTime, previousActivity, nowMs);
     topSpeedKph = Math.max(topSpeedKph ?? 0, speedKph);
   }
-  if (stepKm > 0 || isSignOfActivity(previousActivity, activity)) lastActiveAtMs = nowMs;
+  if (stepKm > 0 || isSignOfActivity(previousActivity, activity, rpm !== undefined)) {
+    lastActiveAtMs = nowMs;
+  }
 
   return { ...progress, samples, distance, driveTime, topSpeedKph, lastActiveAtMs };
 }

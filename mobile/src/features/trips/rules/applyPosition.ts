@@ -1,3 +1,5 @@
+import { METRIC_RANGES } from '@cabsight/contract';
+
 import type { TimedPosition } from '@/features/location/truckPosition';
 import type { Position } from '@/lib/position';
 
@@ -14,8 +16,11 @@ interface PositionUpdate {
   position: Position | null;
 }
 
-/** False before the trip, and once the truck is parked: the phone then moves with the driver. */
-export function isPhoneInTruck(progress: TripProgress, phoneTimeMs: number): boolean {
+/**
+ * False before the trip, and once the truck is parked: the phone then moves with the driver, and
+ * the gateway only by drift, on a ferry or in tow.
+ */
+export function acceptsPositionAt(progress: TripProgress, phoneTimeMs: number): boolean {
   const { samples, nowMs, startedAtMs, lastActiveAtMs } = progress;
   const timestampMs = phoneTimeMs + progress.clockOffsetMs;
   // The first fix after tracking starts is the receiver's cached one, which can be of any age.
@@ -27,6 +32,12 @@ export function isPhoneInTruck(progress: TripProgress, phoneTimeMs: number): boo
 function getMotion(gatewaySpeedKph: number | null, gpsSpeedKph: number | null): Motion {
   if (gatewaySpeedKph !== null) return gatewaySpeedKph > 0 ? 'moving' : 'stopped';
   return isDrivingSpeed(gpsSpeedKph) ? 'moving' : 'unknown';
+}
+
+/** Returns the highest speed that the gateway's data supports, which in a link outage is 0. */
+function getMaxSpeedKph({ samples, nowMs }: TripProgress, gatewaySpeedKph: number | null): number {
+  if (gatewaySpeedKph !== null) return gatewaySpeedKph;
+  return getActivity(samples, nowMs) === 'outage' ? 0 : METRIC_RANGES.speedKph.max;
 }
 
 /** Adds a position of the phone or the gateway to the trip. Its timestamp is in phone time. */
@@ -45,7 +56,10 @@ export function applyPosition(
   const next = { ...progress, track };
   if (!isAccepted) return { progress: next, position: null };
 
-  if (segment) next.distance = applyGpsSegment(next.distance, segment);
+  if (segment) {
+    const maxSpeedKph = getMaxSpeedKph(progress, gatewaySpeedKph);
+    next.distance = applyGpsSegment(next.distance, segment, maxSpeedKph);
+  }
   // After a last speed of 8 km/h or less, the gateway's silence means that the truck is parked.
   const isDriving = gatewaySpeedKph === null || isDrivingSpeed(gatewaySpeedKph);
   if (segment && isDriving && timestampMs > next.driveTime.countedUntilMs) {

@@ -7,7 +7,7 @@ import type { GpsFix } from '@/services/location/LocationService';
 import type { RoutePoint, TripTotals } from '../trip';
 import { getFreshValue, isDrivingSpeed } from './activity';
 import { applyMetrics } from './applyMetrics';
-import { applyPosition, isPhoneInTruck } from './applyPosition';
+import { acceptsPositionAt, applyPosition } from './applyPosition';
 import type { RecorderState } from './recorderState';
 import { advanceClock } from './tripClock';
 import { hasTripTimedOut } from './tripEnd';
@@ -39,14 +39,16 @@ function applyFrame(previousState: RecorderState, frame: Frame): RecorderState {
   if (!state.progress && !isDrivingSpeed(metrics.speedKph)) return state;
 
   let progress = applyMetrics(state.progress ?? beginProgress(state, receivedAtMs), metrics);
-  if (gatewayPosition) progress = applyPosition(progress, gatewayPosition, null).progress;
+  if (gatewayPosition && acceptsPositionAt(progress, receivedAtMs)) {
+    progress = applyPosition(progress, gatewayPosition, null).progress;
+  }
   state.progress = evaluateRun(progress);
   return state;
 }
 
 function applyFix(state: RecorderState, fix: GpsFix, phoneTimeMs: number): RecorderState {
   const timestampMs = Math.min(Math.round(fix.timestampMs), phoneTimeMs);
-  if (!state.progress || !isUsableFix(fix) || !isPhoneInTruck(state.progress, timestampMs)) {
+  if (!state.progress || !isUsableFix(fix) || !acceptsPositionAt(state.progress, timestampMs)) {
     return state;
   }
 
@@ -72,7 +74,7 @@ function endTrip(state: RecorderState, progress: TripProgress, endedAtMs: number
 function applyEndRules(state: RecorderState, event: TripEvent): TripEventResult {
   if (!state.progress) return { state };
 
-  const progress = advanceClock(state.progress, event);
+  const progress = advanceClock(state.progress, event.phoneTimeMs);
   if (isRunBroken(progress)) return { state: { ...state, progress: null } };
   if (hasTripTimedOut(progress)) return endTrip(state, progress, progress.lastActiveAtMs);
   if (event.type === 'end' && progress.isConfirmed) return endTrip(state, progress, progress.nowMs);
@@ -80,7 +82,6 @@ function applyEndRules(state: RecorderState, event: TripEvent): TripEventResult 
 }
 
 function applyInput(state: RecorderState, event: TripEvent): RecorderState {
-  if (state.progress && state.progress.clockJumpedAtMs !== null) return state;
   if (event.type === 'frame') return applyFrame(state, event.frame);
   if (event.type === 'fix') return applyFix(state, event.fix, event.phoneTimeMs);
   if (event.type !== 'start') return state;

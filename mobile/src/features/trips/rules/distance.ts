@@ -8,7 +8,7 @@ import type { DistanceSource } from '../trip';
 /** The coarsest odometers count in steps of this size. */
 const ODOMETER_TOLERANCE_KM = 1;
 
-/** An odometer step shorter than this share of the GPS distance did not cover the same stretch. */
+/** An odometer step below this share of `confirmedGpsKm` did not cover the same stretch. */
 const MIN_ODOMETER_SHARE = 0.5;
 
 /** Less GPS distance than this, as before the first odometer value, does not make a trip `mixed`. */
@@ -16,6 +16,8 @@ const MIN_MIXED_GPS_KM = 0.1;
 
 export interface Distance {
   startOdometerKm: number | null;
+  /** The value that the last plausible step reached. */
+  endOdometerKm: number | null;
   /** The value that the next odometer step is measured from, and when the truck was there. */
   odometerBaseline: Sample | null;
   /** The sum of the plausible odometer steps. */
@@ -24,16 +26,23 @@ export interface Distance {
   gpsKm: number;
   /** GPS distance since `odometerAdvancedAtMs`. The next odometer step may replace it. */
   pendingGpsKm: number;
+  /** The part of `pendingGpsKm` that cannot be GPS noise or a phone that left the truck. */
+  confirmedGpsKm: number;
   odometerAdvancedAtMs: number;
+  /** The odometer steps since the last GPS segment. */
+  odometerSinceSegmentKm: number;
 }
 
 export const INITIAL_DISTANCE: Distance = {
   startOdometerKm: null,
+  endOdometerKm: null,
   odometerBaseline: null,
   odometerKm: 0,
   gpsKm: 0,
   pendingGpsKm: 0,
+  confirmedGpsKm: 0,
   odometerAdvancedAtMs: 0,
+  odometerSinceSegmentKm: 0,
 };
 
 export function getMaxPlausibleKm(elapsedMs: number): number {
@@ -45,15 +54,21 @@ function getCountedPendingGpsKm({ odometerBaseline, pendingGpsKm }: Distance): n
 }
 
 function addOdometerStep(distance: Distance, odometer: Sample, stepKm: number): Distance {
-  const pendingGpsKm = getCountedPendingGpsKm(distance);
-  const missedKm = stepKm < pendingGpsKm * MIN_ODOMETER_SHARE ? pendingGpsKm - stepKm : 0;
+  const baseline = distance.odometerBaseline;
+  const hasMissedStretch = !baseline || stepKm < distance.confirmedGpsKm * MIN_ODOMETER_SHARE;
+  const missedKm = hasMissedStretch ? Math.max(0, getCountedPendingGpsKm(distance) - stepKm) : 0;
+  // Until the first step, the start value may be a glitch that the baseline has since replaced.
+  const isFirstStep = distance.odometerKm === 0;
   return {
-    startOdometerKm: distance.startOdometerKm ?? odometer.value,
+    startOdometerKm: isFirstStep ? (baseline ?? odometer).value : distance.startOdometerKm,
+    endOdometerKm: odometer.value,
     odometerBaseline: odometer,
     odometerKm: distance.odometerKm + stepKm,
     gpsKm: distance.gpsKm + missedKm,
     pendingGpsKm: 0,
+    confirmedGpsKm: 0,
     odometerAdvancedAtMs: odometer.timestampMs,
+    odometerSinceSegmentKm: distance.odometerSinceSegmentKm + stepKm,
   };
 }
 
@@ -65,7 +80,8 @@ export function applyOdometer(distance: Distance, odometer: Sample, isStopped: b
   const elapsedMs = odometer.timestampMs - baseline.timestampMs;
   const maxStepKm = getMaxPlausibleKm(elapsedMs) + ODOMETER_TOLERANCE_KM;
   if (stepKm <= -ODOMETER_TOLERANCE_KM || stepKm > maxStepKm) {
-    return { ...distance, odometerBaseline: odometer };
+    // No later step can cover the stretch before the new baseline.
+    return { ...distance, odometerBaseline: odometer, confirmedGpsKm: distance.pendingGpsKm };
   }
   if (stepKm > 0) return addOdometerStep(distance, odometer, stepKm);
   if (!isStopped) return distance;
@@ -80,13 +96,25 @@ export interface GpsSegment {
   toMs: number;
 }
 
-/** Adds the part of `segment` that follows the odometer's last step, so nothing counts twice. */
-export function applyGpsSegment(distance: Distance, segment: GpsSegment): Distance {
-  const uncoveredMs = segment.toMs - Math.max(segment.fromMs, distance.odometerAdvancedAtMs);
-  if (uncoveredMs <= 0) return distance;
-
-  const uncoveredKm = (segment.lengthKm * uncoveredMs) / (segment.toMs - segment.fromMs);
-  return { ...distance, pendingGpsKm: distance.pendingGpsKm + uncoveredKm };
+/** Adds what the odometer has not covered. `maxSpeedKph` is the most that the gateway confirms. */
+export function applyGpsSegment(
+  distance: Distance,
+  segment: GpsSegment,
+  maxSpeedKph: number,
+): Distance {
+  const { lengthKm, fromMs, toMs } = segment;
+  const uncoveredMs = Math.max(0, toMs - Math.max(fromMs, distance.odometerAdvancedAtMs));
+  const proratedKm = (lengthKm * uncoveredMs) / (toMs - fromMs);
+  // Prorating by time overstates a segment that ends with a stop.
+  const coveredKm = fromMs < distance.odometerAdvancedAtMs ? distance.odometerSinceSegmentKm : 0;
+  const uncoveredKm = Math.max(0, Math.min(proratedKm, lengthKm - coveredKm));
+  const confirmedKm = Math.min(uncoveredKm, (maxSpeedKph * uncoveredMs) / HOUR_MS);
+  return {
+    ...distance,
+    pendingGpsKm: distance.pendingGpsKm + uncoveredKm,
+    confirmedGpsKm: distance.confirmedGpsKm + confirmedKm,
+    odometerSinceSegmentKm: 0,
+  };
 }
 
 export function getTotalKm(distance: Distance): number {

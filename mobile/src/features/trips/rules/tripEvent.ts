@@ -5,4 +5,4 @@ import type { GpsFix } from '@/services/location/LocationService';
 export type TripEvent =
   | { type: 'frame'; phoneTimeMs: number; frame: Frame }
   | { type: 'fix'; phoneTimeMs: number; fix: GpsFix }
-  | { type: 'tick' | 'start' | 'end' | 'restore'; phoneTimeMs: number };
+  | { type: 'tick' | 'start' | 'end'; phoneTimeMs: number };

@@ -16,8 +16,6 @@ export interface TripProgress {
   nowMs: number;
   /** Trip time minus phone time. */
   clockOffsetMs: number;
-  /** The phone time just after a forward jump that is not yet explained. */
-  clockJumpedAtMs: number | null;
   /** The last sign of movement or of a running engine. An automatic end is dated from it. */
   lastActiveAtMs: number;
   samples: EngineSamples;
@@ -32,16 +30,19 @@ export interface TripProgress {
 
 export function getActiveTotals(progress: TripProgress): TripTotals {
   const { distance, driveTime, topSpeedKph } = progress;
+  const durationMs = progress.nowMs - progress.startedAtMs;
+  // Idling is counted until the last RPM goes stale, which can be after an automatic end.
+  const idlingMs = Math.min(driveTime.idlingMs, Math.max(0, durationMs - driveTime.movingMs));
   return {
     startedAt: progress.startedAtMs,
     endedAt: null,
     startOdometerKm: distance.startOdometerKm,
-    endOdometerKm: distance.odometerBaseline?.value ?? null,
+    endOdometerKm: distance.endOdometerKm,
     distanceKm: roundTo(getTotalKm(distance), 3),
     distanceSource: getDistanceSource(distance),
-    durationSec: Math.floor((progress.nowMs - progress.startedAtMs) / SECOND_MS),
+    durationSec: Math.floor(durationMs / SECOND_MS),
     movingSec: Math.floor(driveTime.movingMs / SECOND_MS),
-    idlingSec: Math.floor(driveTime.idlingMs / SECOND_MS),
+    idlingSec: Math.floor(idlingMs / SECOND_MS),
     topSpeedKph: topSpeedKph === null ? null : roundTo(topSpeedKph, 1),
   };
 }

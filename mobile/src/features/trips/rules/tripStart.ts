@@ -23,7 +23,6 @@ export function createProgress(
     startedAtMs: nowMs,
     nowMs,
     clockOffsetMs,
-    clockJumpedAtMs: null,
     lastActiveAtMs: nowMs,
     samples: {},
     topSpeedKph: null,

@@ -1,4 +1,4 @@
-import { createStartedRecorder, omitOdometer, START_MS } from './TestRecorder';
+import { buildPosition, createStartedRecorder, omitOdometer, START_MS } from './TestRecorder';
 
 it.each([
   ['adds forward steps', [1_000, 1_000.02, 1_000.05], 0.05],
@@ -17,6 +17,50 @@ it.each([
   expect(
     createStartedRecorder().driveTruck(values.length, { getMetrics }).activeTrip.distanceKm,
   ).toBe(expectedKm);
+});
+
+it.each([
+  ['first', [401_000, 1_000, 1_000.02]],
+  ['last', [1_000, 1_000.02, 401_000]],
+])('keeps a glitch in the %s frame out of the start and end odometer', (_title, values) => {
+  const getMetrics = (elapsedSec) => ({ odometerKm: values[elapsedSec] });
+
+  const recorder = createStartedRecorder().driveTruck(values.length, { getMetrics });
+
+  expect(recorder.activeTrip).toMatchObject({ startOdometerKm: 1_000, endOdometerKm: 1_000.02 });
+});
+
+it('adds no GPS noise to a coarse odometer in slow traffic', () => {
+  const recorder = createStartedRecorder();
+  const sendEvents = (elapsedSec) =>
+    recorder
+      .sendFrame({ speedKph: 5, odometerKm: 1_000 })
+      .sendFix(buildPosition(recorder.traveledKm + (elapsedSec % 2) * 0.005));
+
+  recorder.advanceSeconds(720, sendEvents, 5).sendFrame({ speedKph: 5, odometerKm: 1_001 });
+
+  expect(recorder.activeTrip.distanceKm).toBe(1);
+});
+
+it('counts a tunnel once if the receiver repeats its last position inside', () => {
+  const recorder = createStartedRecorder();
+  const sendEvents = () =>
+    recorder.sendFrame({ speedKph: 72, odometerKm: 1_000 + recorder.traveledKm }, buildPosition(0));
+
+  recorder.advanceSeconds(200, sendEvents, 72).sendFrame({ speedKph: 72 }, buildPosition(4));
+
+  expect(recorder.activeTrip.distanceKm).toBe(3.98);
+});
+
+it('counts a stretch without fixes once if it ends with a long stop', () => {
+  const recorder = createStartedRecorder()
+    .sendFix()
+    .driveTruck(100)
+    .driveTruck(600, { speedKph: 0 });
+
+  recorder.driveTruck(1, { hasFixes: true });
+
+  expect(recorder.activeTrip.distanceKm).toBe(2);
 });
 
 it('skips an odometer jump that follows an hour of idling', () => {
@@ -79,6 +123,20 @@ describe('in a link outage', () => {
     const recorder = driveIntoOutage(1_000).sendFrame({ speedKph: 72, odometerKm: 1_020.8 });
 
     expect(recorder.activeTrip).toMatchObject({ distanceKm: 20.8, distanceSource: 'odometer' });
+  });
+
+  it('replaces the GPS distance of a phone that left the truck', () => {
+    const recorder = driveIntoOutage(1_000).sendFrame({ speedKph: 0, odometerKm: 1_001.1 });
+
+    expect(recorder.activeTrip).toMatchObject({ distanceKm: 1.1, distanceSource: 'odometer' });
+  });
+
+  it('keeps the GPS distance if the odometer was reset meanwhile', () => {
+    const getMetrics = (elapsedSec) => ({ odometerKm: 12 + elapsedSec * 0.02 });
+
+    const recorder = driveIntoOutage(1_000).driveTruck(2, { getMetrics, hasFixes: true });
+
+    expect(recorder.activeTrip.distanceKm).toBeCloseTo(21.04, 1);
   });
 
   it('adds nothing for fixes that arrive after the odometer has covered them', () => {

@@ -36,6 +36,29 @@ it('adds no distance at speed 0, however far the fixes wander', () => {
   expect(recorder.activeTrip.distanceKm).toBe(0);
 });
 
+it('does not count the drift at speed 0 when the truck drives off', () => {
+  const getMetrics = () => ({ speedKph: 0, odometerKm: undefined });
+  const recorder = createStartedRecorder().driveTruck(80, {
+    speedKph: 3.6,
+    hasFixes: true,
+    getMetrics,
+  });
+
+  expect(recorder.driveTruck(26, GPS_ONLY).activeTrip.distanceKm).toBeCloseTo(0.5, 2);
+});
+
+it("ignores the gateway's positions while a parked truck is on a ferry", () => {
+  const recorder = createStartedRecorder().driveTruck(5, { speedKph: 0, hasGatewayPosition: true });
+
+  recorder.advanceSeconds(
+    900,
+    () => recorder.sendFrame({}, buildPosition(recorder.traveledKm)),
+    30,
+  );
+
+  expect(recorder.endedTrips).toMatchObject([{ distanceKm: 0, durationSec: 4 }]);
+});
+
 it('holds the position while the driver walks around an idling truck', () => {
   const recorder = createStartedRecorder();
 
@@ -51,6 +74,25 @@ it('holds the position while the driver walks around an idling truck', () => {
     timestampMs: START_MS + 39_000,
     source: 'phone',
   });
+});
+
+it('measures the last meters of slow traffic with no reported speed', () => {
+  const recorder = createStartedRecorder();
+
+  recorder.advanceSeconds(301, () => recorder.sendFix(), 3);
+
+  expect(recorder.activeTrip.distanceKm).toBe(0.25);
+});
+
+it('adds no drift after a truck with no reported speed has stopped', () => {
+  const recorder = createStartedRecorder();
+  recorder.advanceSeconds(26, () => recorder.sendFix(), 72);
+
+  recorder.advanceSeconds(600, (elapsedSec) =>
+    recorder.sendFix(buildPosition(elapsedSec % 2 === 0 ? 0.48 : 0.52)),
+  );
+
+  expect(recorder.activeTrip.distanceKm).toBe(0.5);
 });
 
 it('ignores a driver who leaves a parked truck by car', () => {

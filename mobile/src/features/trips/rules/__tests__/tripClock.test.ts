@@ -3,8 +3,6 @@ import { START_MS, TestRecorder } from './TestRecorder';
 describe.each([
   ['back a minute', -60_000],
   ['back a day', -86_400_000],
-  ['forward an hour', 3_600_000],
-  ['forward a day', 86_400_000],
 ])('with the clock set %s while driving', (_title, changeMs) => {
   it.each(['frame', 'tick'])('keeps the totals if a %s comes first', (firstEvent) => {
     const recorder = new TestRecorder().driveTruck(100, { hasFixes: true });
@@ -42,12 +40,25 @@ it('counts a suspension in which the truck kept driving', () => {
   expect(recorder.activeTrip).toMatchObject({ durationSec: 701, distanceKm: 14 });
 });
 
-it('takes a forward jump for elapsed time if no frame follows within 3 s', () => {
+it.each([
+  ['an hour', 3_600_000, [4.02]],
+  ['a day', 86_400_000, [2, 2]],
+])('keeps the distance when the clock is set forward %s', (_title, changeMs, expectedKm) => {
+  const recorder = new TestRecorder().driveTruck(101, { hasFixes: true });
+
+  recorder.nowMs += changeMs;
+  recorder.driveTruck(101, { hasFixes: true }).applyEvent('end');
+
+  expect(recorder.endedTrips.map((trip) => trip.distanceKm)).toEqual(expectedKm);
+});
+
+it('ends a trip whose link failed 100 m before an overnight suspension', () => {
   const recorder = new TestRecorder().driveTruck(101);
 
-  recorder.nowMs += 86_400_000;
+  recorder.nowMs += 36_000_000;
+  recorder.sendFrame({ odometerKm: 1_002.1 });
 
-  expect(recorder.advanceSeconds(4).endedTrips).toMatchObject([{ durationSec: 100 }]);
+  expect(recorder.endedTrips).toMatchObject([{ durationSec: 100 }]);
 });
 
 it('keeps the 15 min deadline when the clock is set back', () => {

@@ -18,6 +18,14 @@ it.each([0, undefined])('dates the end from the start of 15 min at speed 0 and R
   expect(recorder.endedTrips).toMatchObject([{ endedAt: START_MS + 100_000, durationSec: 100 }]);
 });
 
+it('dates the end from the last RPM if frames go on at speed 0 without one', () => {
+  const recorder = createDrivingRecorder().driveTruck(21, { speedKph: 0 });
+
+  recorder.advanceSeconds(899, () => recorder.sendFrame({ speedKph: 0 }));
+
+  expect(recorder.endedTrips).toMatchObject([{ durationSec: 120, idlingSec: 20 }]);
+});
+
 it('keeps a trip through 3 h of idling', () => {
   expect(createDrivingRecorder().driveTruck(10_800, { speedKph: 0 }).endedTrips).toEqual([]);
 });
