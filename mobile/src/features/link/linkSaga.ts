@@ -5,6 +5,7 @@ import type { TruckContext } from '@/app/sagaContext';
 import { clockTicked, TICK_INTERVAL_MS } from '@/features/clock/clockActions';
 import { appBackgrounded, appForegrounded } from '@/features/device/deviceSlice';
 import { permissionsRead } from '@/features/permissions/permissionsSlice';
+import { matchTypes } from '@/lib/matchTypes';
 import type { Unsubscribe } from '@/lib/subscription';
 
 import { watchBluetooth } from './bluetoothSaga';
@@ -49,7 +50,7 @@ function* forwardAction(
 
 function* forwardConditions(events: Channel<LinkEvent>): SagaGenerator<void> {
   while (true) {
-    const action = yield* take(CONDITION_TRIGGERS);
+    const action = yield* take(matchTypes(CONDITION_TRIGGERS));
     events.put({ type: 'conditionsRead', conditions: yield* select(selectLinkConditions) });
     if (appForegrounded.match(action)) events.put({ type: 'foregrounded' });
   }

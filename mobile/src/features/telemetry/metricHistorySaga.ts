@@ -6,6 +6,7 @@ import type { TruckContext } from '@/app/sagaContext';
 import { waitForDuration } from '@/features/clock/clockSaga';
 import { appForegrounded, selectIsForeground } from '@/features/device/deviceSlice';
 import { logError } from '@/lib/logError';
+import { matchTypes } from '@/lib/matchTypes';
 import { HOUR_MS } from '@/lib/time';
 
 import { metricHistoryClosed, metricHistoryOpened, metricHistoryRead } from './metricHistorySlice';
@@ -40,7 +41,7 @@ function* refreshOpenChart(context: TruckContext, action: Action): SagaGenerator
 /** Keeps the open chart current. Closing it, or opening another, cancels the refresh. */
 export function* watchMetricHistory(context: TruckContext): SagaGenerator<void> {
   yield* takeLatest(
-    [metricHistoryOpened.type, metricHistoryClosed.type],
+    matchTypes([metricHistoryOpened.type, metricHistoryClosed.type]),
     refreshOpenChart,
     context,
   );

@@ -6,6 +6,7 @@ import {
   selectIsForeground,
 } from '@/features/device/deviceSlice';
 import { logError } from '@/lib/logError';
+import { matchTypes } from '@/lib/matchTypes';
 import type { DeviceService } from '@/services/device/DeviceService';
 
 import { selectIsTripActive, TRIP_CHANGE_TYPES } from './tripsSlice';
@@ -25,7 +26,7 @@ export function* keepScreenAwake(device: DeviceService): SagaGenerator<void> {
   try {
     while (true) {
       setKeepAwake((yield* select(selectIsTripActive)) && (yield* select(selectIsForeground)));
-      yield* take([...TRIP_CHANGE_TYPES, appForegrounded.type, appBackgrounded.type]);
+      yield* take(matchTypes([...TRIP_CHANGE_TYPES, appForegrounded.type, appBackgrounded.type]));
     }
   } finally {
     setKeepAwake(false);

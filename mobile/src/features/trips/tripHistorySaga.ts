@@ -14,6 +14,7 @@ import type { SessionContext } from '@/app/sagaContext';
 import { selectLocale } from '@/features/device/deviceSlice';
 import { getFormatters } from '@/lib/formatters';
 import { logError } from '@/lib/logError';
+import { matchTypes } from '@/lib/matchTypes';
 import type { Database } from '@/services/database/Database';
 
 import type { GetStartOfDayMs } from './tripDays';
@@ -90,6 +91,10 @@ function* readTripDetail(
 
 /** Serves the requests of the Trip history and Trip detail screens. */
 export function* watchTripHistory({ database }: SessionContext): SagaGenerator<void> {
-  yield* takeLatest([tripHistoryOpened.type, tripHistoryClosed.type], serveOpenHistory, database);
+  yield* takeLatest(
+    matchTypes([tripHistoryOpened.type, tripHistoryClosed.type]),
+    serveOpenHistory,
+    database,
+  );
   yield* takeEvery(tripDetailOpened.match, readTripDetail, database);
 }
