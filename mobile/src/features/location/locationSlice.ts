@@ -1,4 +1,4 @@
-import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, type Action } from '@reduxjs/toolkit';
 
 import { truckReleased } from '@/features/assignment/assignmentSlice';
 import { frameReceived } from '@/features/link/linkSlice';
@@ -12,6 +12,10 @@ interface LocationState {
   trackingStatus: TrackingStatus | null;
   isExplanationVisible: boolean;
   hasOpenInMapsFailed: boolean;
+}
+
+interface StateWithLocation {
+  location: LocationState;
 }
 
 const initialState: LocationState = {
@@ -33,57 +37,53 @@ export const explanationAnswered = createAction<{ isAccepted: boolean }>(
   'location/explanationAnswered',
 );
 
-export const locationSlice = createSlice({
-  name: 'location',
-  initialState,
-  reducers: {
-    truckPositionRestored(state, action: PayloadAction<TruckPosition | null>) {
-      state.truckPosition ??= action.payload;
-    },
-    phonePositionAccepted(state, action: PayloadAction<TruckPosition>) {
-      state.truckPosition = action.payload;
-    },
-    trackingStatusRead(state, action: PayloadAction<TrackingStatus | null>) {
-      state.trackingStatus = action.payload;
-    },
-    explanationShown(state) {
-      state.isExplanationVisible = true;
-    },
-    explanationHidden(state) {
-      state.isExplanationVisible = false;
-    },
-    openInMapsFinished(state, action: PayloadAction<{ hasFailed: boolean }>) {
-      state.hasOpenInMapsFailed = action.payload.hasFailed;
-    },
-  },
-  extraReducers(builder) {
-    builder.addCase(frameReceived, (state, { payload: frame }) => {
-      const gatewayPosition = getGatewayPosition(state.truckPosition, frame);
-      if (gatewayPosition) state.truckPosition = gatewayPosition;
-    });
-    builder.addCase(truckReleased, () => initialState);
-  },
-  selectors: {
-    /** The truck's last known position, from the phone or else the gateway. */
-    selectTruckPosition: (state) => state.truckPosition,
-    selectTrackingStatus: (state) => state.trackingStatus,
-    selectIsExplanationVisible: (state) => state.isExplanationVisible,
-    selectHasOpenInMapsFailed: (state) => state.hasOpenInMapsFailed,
-  },
-});
+export const truckPositionRestored = createAction<TruckPosition | null>(
+  'location/truckPositionRestored',
+);
+export const phonePositionAccepted = createAction<TruckPosition>('location/phonePositionAccepted');
+export const trackingStatusRead = createAction<TrackingStatus | null>(
+  'location/trackingStatusRead',
+);
+export const explanationShown = createAction('location/explanationShown');
+export const explanationHidden = createAction('location/explanationHidden');
+export const openInMapsFinished = createAction<{ hasFailed: boolean }>(
+  'location/openInMapsFinished',
+);
 
-export const {
-  truckPositionRestored,
-  phonePositionAccepted,
-  trackingStatusRead,
-  explanationShown,
-  explanationHidden,
-  openInMapsFinished,
-} = locationSlice.actions;
+function reducer(state: LocationState = initialState, action: Action): LocationState {
+  if (frameReceived.match(action)) {
+    const gatewayPosition = getGatewayPosition(state.truckPosition, action.payload);
+    return gatewayPosition ? { ...state, truckPosition: gatewayPosition } : state;
+  }
+  if (phonePositionAccepted.match(action)) return { ...state, truckPosition: action.payload };
+  if (truckPositionRestored.match(action)) {
+    return { ...state, truckPosition: state.truckPosition ?? action.payload };
+  }
+  if (trackingStatusRead.match(action)) return { ...state, trackingStatus: action.payload };
+  if (explanationShown.match(action)) return { ...state, isExplanationVisible: true };
+  if (explanationHidden.match(action)) return { ...state, isExplanationVisible: false };
+  if (openInMapsFinished.match(action)) {
+    return { ...state, hasOpenInMapsFailed: action.payload.hasFailed };
+  }
+  return truckReleased.match(action) ? initialState : state;
+}
 
-export const {
-  selectTruckPosition,
-  selectTrackingStatus,
-  selectIsExplanationVisible,
-  selectHasOpenInMapsFailed,
-} = locationSlice.selectors;
+/** A plain reducer: it runs for every frame, where `createSlice`'s Immer drafts are too slow. */
+export const locationSlice = { reducerPath: 'location', reducer } as const;
+
+/** The truck's last known position, from the phone or else the gateway. */
+export function selectTruckPosition(state: StateWithLocation): TruckPosition | null {
+  return state.location.truckPosition;
+}
+
+export function selectTrackingStatus(state: StateWithLocation): TrackingStatus | null {
+  return state.location.trackingStatus;
+}
+
+export function selectIsExplanationVisible(state: StateWithLocation): boolean {
+  return state.location.isExplanationVisible;
+}
+
+export function selectHasOpenInMapsFailed(state: StateWithLocation): boolean {
+  return state.location.hasOpenInMapsFailed;
+}

@@ -1,4 +1,3 @@
-import { freeze } from '@reduxjs/toolkit';
 import { buffers, type Task } from 'redux-saga';
 import { call, fork, put, select, take, type SagaGenerator } from 'typed-redux-saga';
 
@@ -48,8 +47,7 @@ function buildActiveTrip(recording: Recording): Trip | null {
 
 function* recordPoints({ writer, tripId }: Recording, points: RoutePoint[]): SagaGenerator<void> {
   writer.addPoints(points.map((point) => ({ ...point, tripId })));
-  // Immer does not walk an array that is already frozen.
-  yield* put(routeUpdated(freeze(extendRoute(yield* select(selectRoute), points))));
+  yield* put(routeUpdated(extendRoute(yield* select(selectRoute), points)));
 }
 
 /** Runs beside the event loop, so that a slow disk does not hold up the live totals. */

@@ -1,4 +1,4 @@
-import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, type Action } from '@reduxjs/toolkit';
 
 import { truckReleased } from '@/features/assignment/assignmentSlice';
 import type { Position } from '@/lib/position';
@@ -11,6 +11,10 @@ interface TripsState {
   activeTrip: Trip | null;
   /** The active trip's route, simplified for the map. */
   route: Position[];
+}
+
+interface StateWithTrips {
+  trips: TripsState;
 }
 
 const initialState: TripsState = { recordingStatus: 'loading', activeTrip: null, route: [] };
@@ -26,52 +30,42 @@ export const tripEndRequested = createAction('trips/endRequested', addTimestamp)
 /** An ended trip is now in SQLite. */
 export const endedTripSaved = createAction('trips/endedTripSaved');
 
-export const tripsSlice = createSlice({
-  name: 'trips',
-  initialState,
-  reducers: {
-    recordingRestored(_state, action: PayloadAction<Omit<TripsState, 'recordingStatus'>>) {
-      return { recordingStatus: 'ready' as const, ...action.payload };
-    },
-    recordingRestoreFailed(state) {
-      state.recordingStatus = 'error';
-    },
-    tripStarted(state, action: PayloadAction<{ trip: Trip; isManual: boolean }>) {
-      state.activeTrip = action.payload.trip;
-    },
-    tripUpdated(state, action: PayloadAction<Trip>) {
-      state.activeTrip = action.payload;
-    },
-    routeUpdated(state, action: PayloadAction<Position[]>) {
-      state.route = action.payload;
-    },
-    tripEnded(state) {
-      state.activeTrip = null;
-      state.route = [];
-    },
-  },
-  extraReducers(builder) {
-    builder.addCase(truckReleased, () => initialState);
-  },
-  selectors: {
-    selectRecordingStatus: (state) => state.recordingStatus,
-    selectActiveTrip: (state) => state.activeTrip,
-    selectIsTripActive: (state) => state.activeTrip !== null,
-    selectRoute: (state) => state.route,
-  },
-});
+export const recordingRestored =
+  createAction<Omit<TripsState, 'recordingStatus'>>('trips/recordingRestored');
+export const recordingRestoreFailed = createAction('trips/recordingRestoreFailed');
+export const tripStarted = createAction<{ trip: Trip; isManual: boolean }>('trips/tripStarted');
+export const tripUpdated = createAction<Trip>('trips/tripUpdated');
+export const routeUpdated = createAction<Position[]>('trips/routeUpdated');
+export const tripEnded = createAction('trips/tripEnded');
 
-export const {
-  recordingRestored,
-  recordingRestoreFailed,
-  tripStarted,
-  tripUpdated,
-  routeUpdated,
-  tripEnded,
-} = tripsSlice.actions;
+function reducer(state: TripsState = initialState, action: Action): TripsState {
+  if (recordingRestored.match(action)) return { recordingStatus: 'ready', ...action.payload };
+  if (recordingRestoreFailed.match(action)) return { ...state, recordingStatus: 'error' };
+  if (tripStarted.match(action)) return { ...state, activeTrip: action.payload.trip };
+  if (tripUpdated.match(action)) return { ...state, activeTrip: action.payload };
+  if (routeUpdated.match(action)) return { ...state, route: action.payload };
+  if (tripEnded.match(action)) return { ...state, activeTrip: null, route: [] };
+  return truckReleased.match(action) ? initialState : state;
+}
 
-export const { selectRecordingStatus, selectActiveTrip, selectIsTripActive, selectRoute } =
-  tripsSlice.selectors;
+/** A plain reducer: the trip changes every second, where Immer's drafts are too slow. */
+export const tripsSlice = { reducerPath: 'trips', reducer } as const;
+
+export function selectRecordingStatus(state: StateWithTrips): TripsState['recordingStatus'] {
+  return state.trips.recordingStatus;
+}
+
+export function selectActiveTrip(state: StateWithTrips): Trip | null {
+  return state.trips.activeTrip;
+}
+
+export function selectIsTripActive(state: StateWithTrips): boolean {
+  return state.trips.activeTrip !== null;
+}
+
+export function selectRoute(state: StateWithTrips): Position[] {
+  return state.trips.route;
+}
 
 /** The actions that can change which trip is active. */
 export const TRIP_CHANGE_TYPES = [
