@@ -45,6 +45,13 @@ it.each([
   expect(row[column]).toBe(value);
 });
 
+it('runs a repeated query with its new parameters', async () => {
+  const sql = 'SELECT value FROM samples WHERE ts = ?';
+  await connection.getRows(sql, [1]);
+
+  expect(await connection.getRows(sql, [2])).toEqual([{ value: 1450 }]);
+});
+
 it('resolves to the number of changed rows', async () => {
   expect(await connection.runStatement('DELETE FROM samples')).toBe(2);
 });
