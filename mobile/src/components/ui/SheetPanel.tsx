@@ -3,7 +3,6 @@ import {
   AccessibilityInfo,
   Animated,
   BackHandler,
-  Easing,
   Platform,
   Pressable,
   ScrollView,
@@ -18,8 +17,8 @@ import { RADIUS, SPACING, useTheme } from '@/theme';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { SHEET_ANIMATION_MS, useSheetProgress } from './useSheetProgress';
 
-const OPEN_DURATION_MS = 300;
 const SLIDE_DISTANCE = 120;
 const MAX_WIDTH = 560;
 
@@ -30,36 +29,43 @@ export interface SheetContent {
   children: ReactNode;
 }
 
-export function SheetPanel({ title, onClose, children }: SheetContent): ReactElement {
+interface SheetPanelProps extends SheetContent {
+  /** False during the closing animation. */
+  isOpen: boolean;
+  /** Called when the closing animation ends. */
+  onHidden: () => void;
+}
+
+export function SheetPanel({
+  title,
+  onClose,
+  children,
+  isOpen,
+  onHidden,
+}: SheetPanelProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useIsMotionReduced();
-  const [progress] = useState(() => new Animated.Value(0));
+  const progress = useSheetProgress(isOpen, onHidden);
   const [isOpening, setIsOpening] = useState(true);
 
   useEffect(() => {
-    const animation = Animated.timing(progress, {
-      toValue: 1,
-      duration: OPEN_DURATION_MS,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: false,
-    });
-    animation.start(({ finished }) => setIsOpening(!finished));
-    return () => animation.stop();
-  }, [progress]);
+    const timer = setTimeout(() => setIsOpening(false), SHEET_ANIMATION_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
   }, [title]);
 
   useEffect(() => {
-    if (Platform.OS !== 'android') return;
+    if (Platform.OS !== 'android' || !isOpen) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onClose();
       return true;
     });
     return () => subscription.remove();
-  }, [onClose]);
+  }, [isOpen, onClose]);
 
   const translateY = progress.interpolate({
     inputRange: [0, 1],
@@ -68,6 +74,7 @@ export function SheetPanel({ title, onClose, children }: SheetContent): ReactEle
 
   return (
     <Animated.View
+      aria-hidden={!isOpen}
       style={[
         StyleSheet.absoluteFill,
         styles.scrim,
@@ -112,7 +119,7 @@ export function SheetPanel({ title, onClose, children }: SheetContent): ReactEle
         </ScrollView>
       </Animated.View>
       {/* Takes the second tap of a double tap, which would close the sheet or confirm it. */}
-      {isOpening && (
+      {(isOpening || !isOpen) && (
         <View testID="sheet-touch-guard" collapsable={false} style={StyleSheet.absoluteFill} />
       )}
     </Animated.View>

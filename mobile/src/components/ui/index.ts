@@ -10,6 +10,7 @@ export { IconButton } from './IconButton';
 export { KeyValueList, type KeyValueRow } from './KeyValueList';
 export { LevelBar } from './LevelBar';
 export { LineChart } from './LineChart';
+export { NativeDriverContext } from './NativeDriverContext';
 export { NavigationRow } from './NavigationRow';
 export { Screen } from './Screen';
 export { SectionTitle } from './SectionTitle';

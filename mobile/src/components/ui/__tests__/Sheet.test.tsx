@@ -57,6 +57,29 @@ it('returns to the screen when the last sheet closes', async () => {
   expect(screen.getByText('Screen')).toBeOnTheScreen();
 });
 
+it('blocks touches during the closing animation', async () => {
+  await renderAsync(buildHost());
+  act(() => jest.advanceTimersByTime(400));
+
+  await screen.rerenderAsync(buildHost({ isFirstOpen: false }));
+
+  expect(
+    screen.getByTestId('sheet-touch-guard', { includeHiddenElements: true }),
+  ).toBeOnTheScreen();
+});
+
+it.each([
+  [0, true],
+  [400, false],
+])('is mounted %d ms after closing: %s', async (elapsedMs, expected) => {
+  await renderAsync(buildHost());
+  await screen.rerenderAsync(buildHost({ isFirstOpen: false }));
+
+  act(() => jest.advanceTimersByTime(elapsedMs));
+
+  expect(screen.queryByText('First', { includeHiddenElements: true }) !== null).toBe(expected);
+});
+
 it('closes on Close', async () => {
   await renderAsync(buildHost());
 
