@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BrandMark, Button, Screen, Sheet, Text } from '@/components/ui';
 import { SessionEndBanner } from '@/features/auth/components/SessionEndBanner';
 import { SignInForm } from '@/features/auth/components/SignInForm';
+import { useIsKeyboardVisible } from '@/hooks';
 import { translate } from '@/i18n';
 import { SPACING } from '@/theme';
 
@@ -13,6 +14,8 @@ const MIN_HEIGHT_FOR_LOGO = 700;
 export function SignInScreen(): ReactElement {
   const [isHelpVisible, setIsHelpVisible] = useState(false);
   const hasLogo = useWindowDimensions().height >= MIN_HEIGHT_FOR_LOGO;
+  // Anything above the form would push Password and Sign in under the keyboard.
+  const isKeyboardVisible = useIsKeyboardVisible();
 
   function showHelp(): void {
     Keyboard.dismiss();
@@ -34,8 +37,8 @@ export function SignInScreen(): ReactElement {
   );
 
   return (
-    <Screen navyHeader={header} contentStyle={styles.content}>
-      <SessionEndBanner />
+    <Screen navyHeader={!isKeyboardVisible && header} contentStyle={styles.content}>
+      {!isKeyboardVisible && <SessionEndBanner />}
       <SignInForm />
       <Button variant="link" label={translate('auth.forgotPassword.label')} onPress={showHelp} />
       <Sheet

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RenderedApp } from '@tests/support/RenderedApp';
+import { DeviceEventEmitter } from 'react-native';
 
 import { assignmentCheckRequested } from '@/features/assignment/assignmentSlice';
 
@@ -24,6 +25,39 @@ async function startWithExpiredSession() {
   await app.dispatch(assignmentCheckRequested());
   return app;
 }
+
+async function emitKeyboardEvents(change) {
+  const event = { endCoordinates: { screenX: 0, screenY: 508, width: 390, height: 336 } };
+  await act(async () => {
+    DeviceEventEmitter.emit(`keyboardWill${change}`, event);
+    DeviceEventEmitter.emit(`keyboardDid${change}`, event);
+  });
+}
+
+it.each(['Cabsight', 'Your session ended'])('hides %j while the keyboard is open', async (text) => {
+  await startWithExpiredSession();
+
+  await emitKeyboardEvents('Show');
+
+  expect(screen.queryByText(text)).toBeNull();
+});
+
+it('restores the header when the keyboard closes', async () => {
+  await startWithForm();
+  await emitKeyboardEvents('Show');
+
+  await emitKeyboardEvents('Hide');
+
+  expect(screen.getByText('Cabsight')).toBeOnTheScreen();
+});
+
+it('keeps the typed text when the keyboard opens', async () => {
+  await startWithForm();
+
+  await emitKeyboardEvents('Show');
+
+  expect(screen.getByLabelText('Username')).toHaveDisplayValue('driver1');
+});
 
 it.each([
   ['Fleet ID', '', 'Enter your fleet ID'],
