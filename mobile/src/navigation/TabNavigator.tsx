@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, Text, type IconName } from '@/components/ui';
 import { selectActiveFaultCount } from '@/features/faults/faultsSlice';
+import { useStatusAnnouncements } from '@/features/link/components/useStatusAnnouncements';
 import { useVisibleSelector } from '@/hooks';
 import { translate } from '@/i18n';
 import { DashboardScreen } from '@/screens/DashboardScreen';
@@ -58,6 +59,7 @@ export function TabNavigator(): ReactElement {
   const { fontScale } = useWindowDimensions();
   const faultCount = useVisibleSelector(selectActiveFaultCount);
   const labelHeight = TEXT_STYLES.caption.lineHeight * Math.min(fontScale, MAX_LABEL_SCALE);
+  useStatusAnnouncements();
 
   const faultBadgeOptions: BottomTabNavigationOptions = {
     tabBarBadge: faultCount,

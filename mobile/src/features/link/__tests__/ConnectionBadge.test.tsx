@@ -26,8 +26,8 @@ describe('the badge', () => {
     expect(screen.getByRole('button', { name: `Truck connection: ${expectedText}` })).toBeVisible();
   });
 
-  it('announces each status once, also on another tab', async () => {
-    await app.openTab('Profile');
+  it.each(['Faults', 'Profile'])('announces each status once on the %s tab', async (tabName) => {
+    await app.openTab(tabName);
     AccessibilityInfo.announceForAccessibility.mockClear();
 
     await cutGatewayPower(120_000);

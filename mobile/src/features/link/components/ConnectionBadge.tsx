@@ -10,7 +10,6 @@ import type { Tone } from '@/theme';
 import { selectConnection } from '../linkSlice';
 import type { ConnectionStatus } from '../linkState';
 import { ConnectionDetails } from './ConnectionDetails';
-import { useStatusAnnouncements } from './useStatusAnnouncements';
 
 const STATUS_TONES: Record<ConnectionStatus, Tone> = {
   connected: 'success',
@@ -22,7 +21,6 @@ export function ConnectionBadge(): ReactElement {
   const { status, attempt, lastDataAt } = useVisibleSelector(selectConnection);
   const { formatTime } = useFormatters();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  useStatusAnnouncements();
 
   function formatDetail(): string | null {
     if (status === 'connected') return null;
