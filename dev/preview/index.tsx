@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 
 import { App } from '@/app/App';
 import { createStore } from '@/app/createStore';
+import { NativeDriverContext } from '@/components/ui';
 import { SvgRouteMap } from '@/features/trips/components/SvgRouteMap';
 
 import { SimulatorPanel } from '../simulator/components/SimulatorPanel';
@@ -26,7 +27,9 @@ function startPreview(): void {
     <PreviewLayout
       app={
         <>
-          <App store={store} RouteMap={SvgRouteMap} />
+          <NativeDriverContext value={false}>
+            <App store={store} RouteMap={SvgRouteMap} />
+          </NativeDriverContext>
           <OutputToast label="a phone would open" outputs={phone.device.openedUrls} />
           <OutputToast label="a phone would share" outputs={phone.device.sharedTexts} />
         </>
