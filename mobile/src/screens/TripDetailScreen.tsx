@@ -40,7 +40,7 @@ export function TripDetailScreen({
       )}
       {result.status === 'ready' && !detail && (
         <EmptyView
-          icon="time-outline"
+          icon="archive-outline"
           title={translate('trips.detail.missing')}
           message={translate('trips.detail.missingHint')}
         />

@@ -40,11 +40,11 @@ export const auth = {
   },
   expired: {
     title: 'Your session ended',
-    message: 'Sign in again to keep recording. Anything not yet synced is safe on this phone.',
+    message: 'Sign in again to keep recording. Your data is safe.',
   },
   keychainLocked: {
     title: 'Your saved sign-in could not be read',
-    message: 'Sign in again. Anything not yet synced is safe on this phone.',
+    message: 'Sign in again. Your data is safe.',
   },
   expiredNotification: {
     title: 'Cabsight has stopped recording',

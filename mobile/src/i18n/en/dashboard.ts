@@ -31,7 +31,7 @@ export const dashboard = {
 
   waiting: {
     title: 'Waiting for the truck',
-    message: 'Turn the key on to see live readings.',
+    message: 'Turn the ignition on to see readings.',
   },
 
   history: {
@@ -40,7 +40,7 @@ export const dashboard = {
     lowest: 'Lowest',
     highest: 'Highest',
     emptyTitle: 'No readings in the last hour',
-    emptyMessage: 'They are recorded while the key is on. Some trucks do not report this one.',
+    emptyMessage: 'The ignition was off, the truck was not connected, or it does not report this.',
     error: 'Could not load the last hour',
   },
 

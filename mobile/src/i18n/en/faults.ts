@@ -44,7 +44,7 @@ export const faults = {
     showAllReadings: 'Show all',
     showFewerReadings: 'Show fewer',
     errorTitle: 'Could not load this fault',
-    missingTitle: 'This fault is no longer on your phone',
+    missingTitle: 'This fault is no longer on this phone',
     missingMessage: 'Ask your fleet if you need its record.',
   },
   share: {

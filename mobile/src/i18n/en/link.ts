@@ -32,7 +32,7 @@ export const link = {
       advice: 'Turn the ignition on and keep your phone in the cab.',
     },
     notFound: {
-      title: 'Your phone can’t find the truck',
+      title: 'Your phone cannot find the truck',
       advice:
         'Turn the ignition on and keep your phone in the cab. Check that the gateway is firmly plugged into the diagnostic port.',
     },
@@ -42,9 +42,9 @@ export const link = {
         'This phone needs Location on to find the truck over Bluetooth. Turn it on and retry.',
     },
     connectFailed: {
-      title: 'Your phone couldn’t connect to the truck',
+      title: 'Your phone could not connect to the truck',
       advice:
-        'With the ignition on, turn Bluetooth off and on. If that doesn’t help, unplug the gateway for 10 seconds while parked.',
+        'With the ignition on, turn Bluetooth off and on. If that does not help, unplug the gateway for 10 seconds while parked.',
     },
     dropped: {
       title: 'The connection was lost',
@@ -52,16 +52,16 @@ export const link = {
         'This is normal when the ignition is off or you leave the cab. Cabsight reconnects by itself.',
     },
     silent: {
-      title: 'The truck isn’t sending data',
+      title: 'The truck is not sending data',
       advice:
         'Turn the ignition on, and accept if your phone asks to pair. If nothing changes, forget the gateway in your Bluetooth settings and retry.',
     },
     wrongGateway: {
-      title: 'This gateway isn’t set up for your truck',
+      title: 'This gateway is not set up for your truck',
       advice: 'Its data is ignored. Contact your fleet and give them the gateway ID below.',
     },
     notAsked: {
-      title: 'Bluetooth isn’t set up',
+      title: 'Bluetooth is not set up',
       advice: 'Allow it to read your truck.',
     },
     denied: {

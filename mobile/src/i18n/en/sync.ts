@@ -52,15 +52,15 @@ export const sync = {
       message: 'Log in to it in your browser, or turn Wi-Fi off. Your data is saved.',
     },
     server: {
-      title: "Your fleet's server has a problem",
+      title: 'Your fleet’s server has a problem',
       message: 'Your data is saved on this phone, and Cabsight keeps trying.',
     },
     rateLimited: {
-      title: "Your fleet's server is busy",
+      title: 'Your fleet’s server is busy',
       message: 'Your data is saved on this phone, and Cabsight keeps trying.',
     },
     refused: {
-      title: "Your fleet's server refused the data",
+      title: 'Your fleet’s server refused the data',
       message: 'It is saved on this phone. Update Cabsight, or tell your fleet.',
     },
     unauthorized: {

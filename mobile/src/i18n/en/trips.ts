@@ -18,7 +18,7 @@ export const trips = {
   position: {
     current: 'Current position',
     lastKnown: 'Last known position',
-    none: 'No position yet',
+    none: 'None yet',
     openInMaps: 'Open in Maps',
     openFailed: 'No maps app opened. Install one, or use the coordinates.',
   },
@@ -46,13 +46,13 @@ export const trips = {
     title: 'Trip history',
     empty: 'No trips yet',
     emptyHint: 'Each trip appears here when it ends.',
-    loadError: 'Could not read your trips',
-    pageError: 'Could not read older trips',
+    loadError: 'Could not load your trips',
+    pageError: 'Could not load older trips',
     lastSevenDays: 'Last 7 days',
   },
 
   detail: {
-    loadError: 'Could not read this trip',
+    loadError: 'Could not load this trip',
     missing: 'This trip is no longer on this phone',
     missingHint: 'Synced trips are kept here for 30 days. Your fleet has the full record.',
     speedChart: 'Speed, %{unit}',

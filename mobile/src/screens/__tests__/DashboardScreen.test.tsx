@@ -92,13 +92,13 @@ it.each([
 });
 
 it('says what to do before the first reading', () => {
-  expect(screen.getByText('Turn the key on to see live readings.')).toBeOnTheScreen();
+  expect(screen.getByText('Turn the ignition on to see readings.')).toBeOnTheScreen();
 });
 
 it('drops that advice after the first reading', async () => {
   await app.sendFrames(1, { spd: 0 });
 
-  expect(screen.queryByText('Turn the key on to see live readings.')).toBeNull();
+  expect(screen.queryByText('Turn the ignition on to see readings.')).toBeNull();
 });
 
 it('follows a change of the region of the phone', async () => {

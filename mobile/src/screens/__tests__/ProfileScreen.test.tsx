@@ -94,7 +94,7 @@ it('counts failed items apart from pending ones', async () => {
 
 it.each([
   ['Cannot reach your fleet', () => Promise.reject(new AxiosError('Network Error'))],
-  ["Your fleet's server has a problem", () => ({ status: 500 })],
+  ['Your fleet’s server has a problem', () => ({ status: 500 })],
   ['This Wi-Fi may need a login', () => ({ status: 200, data: '<html></html>' })],
 ])('explains a stuck sync with "%s"', async (expectedText, handleUpload) => {
   await syncReadings(1, handleUpload);

@@ -138,6 +138,16 @@ it('explains an expired session', async () => {
   expect(screen.getByText('Your session ended')).toBeOnTheScreen();
 });
 
+it('replaces the expired session banner with a sign-in failure', async () => {
+  const app = await startWithExpiredSession();
+  fireEvent.changeText(screen.getByLabelText('Password'), 'wrong');
+
+  await app.pressButton('Sign in');
+
+  expect(screen.getByText('Invalid credentials')).toBeOnTheScreen();
+  expect(screen.queryByText('Your session ended')).toBeNull();
+});
+
 it.each([
   ['Fleet ID', 'northstar'],
   ['Username', 'driver1'],

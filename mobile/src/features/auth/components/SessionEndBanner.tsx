@@ -8,8 +8,10 @@ import { selectAuth } from '../authSlice';
 
 /** Says why a driver who did not sign out has to sign in again. */
 export function SessionEndBanner(): ReactElement | null {
-  const { expiredAccount, isKeychainLocked } = useAppSelector(selectAuth);
+  const { expiredAccount, isKeychainLocked, signInFailure } = useAppSelector(selectAuth);
   if (!expiredAccount && !isKeychainLocked) return null;
+  // On a small phone, two banners would push the failure off the screen.
+  if (signInFailure) return null;
 
   const reason = expiredAccount ? 'expired' : 'keychainLocked';
   return (

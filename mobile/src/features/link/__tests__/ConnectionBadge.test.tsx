@@ -40,7 +40,7 @@ describe('the badge', () => {
 });
 
 describe('the support sheet', () => {
-  it.each(['GW-4411', 'Today, 10:00 AM', 'Your phone can’t find the truck'])(
+  it.each(['GW-4411', 'Today, 10:00 AM', 'Your phone cannot find the truck'])(
     'shows "%s" during an outage',
     async (expectedText) => {
       await cutGatewayPower(20_000);
@@ -56,7 +56,7 @@ describe('the support sheet', () => {
 
     await app.pressButton(/^Truck connection/);
 
-    expect(screen.getByText('The truck isn’t sending data')).toBeOnTheScreen();
+    expect(screen.getByText('The truck is not sending data')).toBeOnTheScreen();
   });
 
   it('reconnects on Retry', async () => {

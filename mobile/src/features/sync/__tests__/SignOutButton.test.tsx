@@ -77,7 +77,7 @@ it('says why Sync first has failed', async () => {
 
   await app.pressButton('Sync first');
 
-  expect(screen.getByText("Your fleet's server has a problem")).toBeOnTheScreen();
+  expect(screen.getByText('Your fleet’s server has a problem')).toBeOnTheScreen();
 });
 
 it('says that an active trip will end', async () => {
