@@ -8,10 +8,19 @@ import { translate } from '@/i18n';
 import { roundTo } from '@/lib/roundTo';
 import { SPACING, useTheme } from '@/theme';
 
-import { createProjection, getBounds, getScaleValue, type Point, type Size } from './mapProjection';
+import {
+  createProjection,
+  expandBounds,
+  getBounds,
+  getScaleValue,
+  type Point,
+  type Size,
+} from './mapProjection';
 import type { RouteMapProps } from './routeMapProps';
 
-const MAP_PADDING = 40;
+const MAP_PADDING = 32;
+/** A point is stored every 100 m, so the truck can be this far past the route's end. */
+const ROUTE_MARGIN_KM = 0.1;
 const MAX_SCALE_WIDTH = 80;
 const ROUTE_STROKE = { strokeWidth: 5, strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
 
@@ -40,7 +49,7 @@ function RouteDrawing({
   // The truck moves every second, but the route grows only with each stored point.
   const { pointsPerKm, projectPosition, polyline } = useMemo(() => {
     const projection = createProjection(
-      getBounds([...route, lastRoutePosition]),
+      expandBounds(getBounds([...route, lastRoutePosition]), ROUTE_MARGIN_KM),
       size,
       MAP_PADDING,
     );

@@ -38,6 +38,16 @@ export function getBounds(positions: Position[]): Bounds {
   };
 }
 
+/** Adds `marginKm` to each side of `bounds`. */
+export function expandBounds({ center, latSpan, lonSpan }: Bounds, marginKm: number): Bounds {
+  const addedDegrees = (2 * marginKm) / KM_PER_DEGREE;
+  return {
+    center,
+    latSpan: latSpan + addedDegrees,
+    lonSpan: lonSpan + addedDegrees / Math.cos(center.lat * RADIANS_PER_DEGREE),
+  };
+}
+
 /** Fits `bounds` inside `size` less `padding`, with north up and one scale on both axes. */
 export function createProjection(bounds: Bounds, size: Size, padding: number): Projection {
   const { center, latSpan, lonSpan } = bounds;

@@ -1,4 +1,4 @@
-import { createProjection, getBounds, getScaleValue } from '../mapProjection';
+import { createProjection, expandBounds, getBounds, getScaleValue } from '../mapProjection';
 
 const SIZE = { width: 300, height: 200 };
 
@@ -14,6 +14,15 @@ it('fits a route inside the padding, north up, with longitude halved at 60 degre
     { x: expect.closeTo(110), y: 180 },
     { x: expect.closeTo(190), y: 20 },
   ]);
+});
+
+it('adds twice as many degrees of longitude as of latitude at 60 degrees', () => {
+  const bounds = { center: { lat: 60, lon: 10 }, latSpan: 1, lonSpan: 1 };
+
+  expect(expandBounds(bounds, 11.12)).toMatchObject({
+    latSpan: expect.closeTo(1.2),
+    lonSpan: expect.closeTo(1.4),
+  });
 });
 
 it('centers a single position', () => {
