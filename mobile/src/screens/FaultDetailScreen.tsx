@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { EmptyView, ErrorView, LoadingView, Screen, TitleBar } from '@/components/ui';
 import { FaultDetail } from '@/features/faults/components/FaultDetail';
+import { ShareFaultButton } from '@/features/faults/components/ShareFaultButton';
 import { faultLookupRequested, selectFaultLookup } from '@/features/faults/faultHistorySlice';
 import { selectLoadedFault } from '@/features/faults/faultSelectors';
 import { alertDismissed } from '@/features/faults/faultsSlice';
@@ -10,46 +10,21 @@ import { useAppDispatch, useVisibleSelector } from '@/hooks';
 import { translate } from '@/i18n';
 import type { RootScreenProps } from '@/navigation/routes';
 
-function FaultContent({ faultId }: { faultId: string }): ReactElement {
-  const dispatch = useAppDispatch();
-  const loadedFault = useVisibleSelector((state) => selectLoadedFault(state, faultId));
-  const lookup = useVisibleSelector((state) => selectFaultLookup(state, faultId));
-  const needsLookup = !loadedFault && !lookup;
-
-  useEffect(() => {
-    if (needsLookup) dispatch(faultLookupRequested({ faultId }));
-  }, [dispatch, faultId, needsLookup]);
-
-  const fault = loadedFault ?? (lookup?.status === 'ready' ? lookup.data : null);
-  if (fault) return <FaultDetail fault={fault} />;
-
-  const status = lookup?.status ?? 'loading';
-  return (
-    <ScrollView contentContainerStyle={styles.fill}>
-      {status === 'loading' && <LoadingView />}
-      {status === 'error' && (
-        <ErrorView
-          title={translate('faults.detail.errorTitle')}
-          onRetry={() => dispatch(faultLookupRequested({ faultId }))}
-        />
-      )}
-      {status === 'ready' && (
-        <EmptyView
-          icon="archive-outline"
-          title={translate('faults.detail.missingTitle')}
-          message={translate('faults.detail.missingMessage')}
-        />
-      )}
-    </ScrollView>
-  );
-}
-
 export function FaultDetailScreen({
   navigation,
   route,
 }: RootScreenProps<'FaultDetail'>): ReactElement {
-  const dispatch = useAppDispatch();
   const { faultId } = route.params;
+  const dispatch = useAppDispatch();
+  const loadedFault = useVisibleSelector((state) => selectLoadedFault(state, faultId));
+  const lookup = useVisibleSelector((state) => selectFaultLookup(state, faultId));
+  const needsLookup = !loadedFault && !lookup;
+  const fault = loadedFault ?? (lookup?.status === 'ready' ? lookup.data : null);
+  const status = fault ? 'ready' : (lookup?.status ?? 'loading');
+
+  useEffect(() => {
+    if (needsLookup) dispatch(faultLookupRequested({ faultId }));
+  }, [dispatch, faultId, needsLookup]);
 
   useEffect(() => {
     dispatch(alertDismissed({ faultId }));
@@ -57,15 +32,26 @@ export function FaultDetailScreen({
 
   return (
     <Screen
-      isScrollable={false}
+      // An alert can change the fault of an open screen. The key scrolls back to What to do.
+      key={faultId}
       titleBar={<TitleBar title={translate('faults.detail.title')} onBack={navigation.goBack} />}
+      footer={fault && <ShareFaultButton fault={fault} />}
     >
-      {/* An alert can change the fault of an open screen. The key scrolls back to What to do. */}
-      <FaultContent key={faultId} faultId={faultId} />
+      {status === 'loading' && <LoadingView />}
+      {status === 'error' && (
+        <ErrorView
+          title={translate('faults.detail.errorTitle')}
+          onRetry={() => dispatch(faultLookupRequested({ faultId }))}
+        />
+      )}
+      {status === 'ready' && !fault && (
+        <EmptyView
+          icon="archive-outline"
+          title={translate('faults.detail.missingTitle')}
+          message={translate('faults.detail.missingMessage')}
+        />
+      )}
+      {fault && <FaultDetail fault={fault} />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  fill: { flexGrow: 1 },
-});

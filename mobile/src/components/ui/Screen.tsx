@@ -10,7 +10,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACING, useTheme } from '@/theme';
+import { SIZE, SPACING, useTheme } from '@/theme';
 
 import { ContentColumn } from './ContentColumn';
 import { NavyHeader } from './NavyHeader';
@@ -22,6 +22,8 @@ interface ScreenProps {
   banners?: ReactNode;
   /** The content of a navy header, which scrolls with the screen. */
   navyHeader?: ReactNode;
+  /** The main action, in a bar that does not scroll. */
+  footer?: ReactNode;
   /** Pass false if the child is a list that scrolls itself. */
   isScrollable?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
@@ -33,6 +35,7 @@ export function Screen({
   titleBar,
   banners,
   navyHeader,
+  footer,
   isScrollable = true,
   contentStyle,
   children,
@@ -51,7 +54,7 @@ export function Screen({
           styles.content,
           !titleBar && styles.contentWithoutTitleBar,
           isScrollable ? styles.scrollingContent : styles.fill,
-          { marginBottom: bottomInset },
+          { marginBottom: footer ? 0 : bottomInset },
           contentStyle,
         ]}
       >
@@ -84,6 +87,20 @@ export function Screen({
       ) : (
         body
       )}
+      {footer ? (
+        <View
+          style={[
+            styles.footer,
+            {
+              paddingBottom: bottomInset,
+              backgroundColor: colors.surface,
+              borderColor: colors.border,
+            },
+          ]}
+        >
+          <ContentColumn style={styles.footerContent}>{footer}</ContentColumn>
+        </View>
+      ) : null}
     </KeyboardAvoidingView>
   );
 }
@@ -94,4 +111,6 @@ const styles = StyleSheet.create({
   content: { gap: SPACING.md },
   contentWithoutTitleBar: { paddingTop: SPACING.md },
   scrollingContent: { flexGrow: 1, paddingBottom: SPACING.lg },
+  footer: { borderTopWidth: SIZE.border },
+  footerContent: { gap: SPACING.sm, paddingVertical: SPACING.md },
 });

@@ -21,7 +21,11 @@ describe('for an active fault', () => {
   });
 
   it.each([
-    ['advice', describeFault(100, 1).advice],
+    ['first step', 'Pull over as soon as it is safe, then shut the engine off.'],
+    [
+      'remaining advice',
+      'It may lose power or shut itself down first, which makes the steering heavy. Restart only to get out of danger, and call your fleet.',
+    ],
     ['explanation', describeFault(100, 1).explanation],
     ['stop lamp rule', /^A red stop lamp on your dash always means stop/],
   ])('shows the %s', (_name, text) => {
@@ -106,7 +110,7 @@ it('says so if the fault is no longer stored', async () => {
   await app.dispatch(tapResolved({ faultId: 'pruned' }));
   await app.advanceTime(0);
 
-  expect(screen.getByText('This fault is no longer on your phone')).toBeOnTheScreen();
+  expect(screen.getByText('This fault is no longer on this phone')).toBeOnTheScreen();
 });
 
 it('shows a stored fault after Retry if the first read failed', async () => {

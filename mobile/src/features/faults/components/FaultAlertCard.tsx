@@ -28,6 +28,7 @@ export function FaultAlertCard({ summary, onOpen, onDismiss }: FaultAlertCardPro
   const isSolid = summary.severity === 'critical' && !isDark;
   const textColor = isSolid ? 'onPrimary' : foreground;
   const backgroundColor = colors[isSolid ? foreground : background];
+  const boxShadow = `0 8px 24px ${colors.scrim}`;
 
   const { title } = describeFault(summary.spn, summary.fmi);
   const advice = translate(`faults.severities.${summary.severity}.summary`);
@@ -44,7 +45,7 @@ export function FaultAlertCard({ summary, onOpen, onDismiss }: FaultAlertCardPro
   return (
     <ScrollView
       bounces={false}
-      style={[styles.card, { backgroundColor, borderColor: colors[foreground] }]}
+      style={[styles.card, { backgroundColor, borderColor: colors[foreground], boxShadow }]}
       contentContainerStyle={styles.content}
     >
       <View style={styles.row}>

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { Button, Text } from '@/components/ui';
+import { useAppDispatch, useAppSelector } from '@/hooks';
+import { translate } from '@/i18n';
+
+import type { FaultEvent } from '../faultEvent';
+import { faultShareRequested, selectShareFailureId } from '../faultHistorySlice';
+
+export function ShareFaultButton({ fault }: { fault: FaultEvent }): ReactElement {
+  const dispatch = useAppDispatch();
+  const hasShareFailed = useAppSelector((state) => selectShareFailureId(state) === fault.id);
+
+  return (
+    <>
+      {hasShareFailed && (
+        <Text accessibilityRole="alert" color="danger">
+          {translate('faults.share.failure')}
+        </Text>
+      )}
+      <Button
+        label={translate('faults.share.button')}
+        icon="share-outline"
+        onPress={() => dispatch(faultShareRequested(fault))}
+      />
+    </>
+  );
+}
