@@ -9,13 +9,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, Text, type IconName } from '@/components/ui';
 import { selectActiveFaultCount } from '@/features/faults/faultsSlice';
 import { useStatusAnnouncements } from '@/features/link/components/useStatusAnnouncements';
-import { useVisibleSelector } from '@/hooks';
+import { useIsLandscapePhone, useVisibleSelector } from '@/hooks';
 import { translate } from '@/i18n';
 import { DashboardScreen } from '@/screens/DashboardScreen';
 import { FaultsScreen } from '@/screens/FaultsScreen';
 import { ProfileScreen } from '@/screens/ProfileScreen';
 import { TripScreen } from '@/screens/TripScreen';
-import { FONT_FAMILIES, SPACING, TEXT_STYLES, useTheme } from '@/theme';
+import { FONT_FAMILIES, SIZE, SPACING, TEXT_STYLES, useTheme } from '@/theme';
 
 import type { TabParamList } from './routes';
 
@@ -59,6 +59,8 @@ export function TabNavigator(): ReactElement {
   const { fontScale } = useWindowDimensions();
   const faultCount = useVisibleSelector(selectActiveFaultCount);
   const labelHeight = TEXT_STYLES.caption.lineHeight * Math.min(fontScale, MAX_LABEL_SCALE);
+  // In landscape, each label is beside its icon.
+  const barHeight = useIsLandscapePhone() ? SIZE.touchTarget : HEIGHT_WITHOUT_LABEL + labelHeight;
   useStatusAnnouncements();
 
   const faultBadgeOptions: BottomTabNavigationOptions = {
@@ -71,7 +73,7 @@ export function TabNavigator(): ReactElement {
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
-        tabBarStyle: { height: HEIGHT_WITHOUT_LABEL + labelHeight + insets.bottom },
+        tabBarStyle: { height: barHeight + insets.bottom },
       }}
     >
       <Tab.Screen

@@ -1,6 +1,6 @@
 import type { Profile, Truck } from '@cabsight/contract';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
   Card,
@@ -20,14 +20,18 @@ import { useAppSelector, useVisibleSelector } from '@/hooks';
 import { translate } from '@/i18n';
 import { RADIUS, SPACING, useTheme } from '@/theme';
 
+/** With less room at the default text size, the name moves under the avatar. */
+const MIN_NAME_WIDTH = 160;
+
 function DriverCard({ profile: { driver, fleetName } }: { profile: Profile }): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   return (
     <Card accessible style={styles.driverCard}>
       <View style={[styles.avatar, { backgroundColor: colors.infoSurface }]}>
         <Icon name="person" size={24} color="info" />
       </View>
-      <View style={styles.driverTexts}>
+      <View style={[styles.driverTexts, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
         <Text variant="heading">{driver.displayName}</Text>
         <Text variant="label" color="textSecondary">
           {fleetName}
@@ -79,5 +83,5 @@ export function ProfileScreen(): ReactElement {
 const styles = StyleSheet.create({
   driverCard: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.lg },
   avatar: { padding: SPACING.lg, borderRadius: RADIUS.pill },
-  driverTexts: { flexShrink: 1 },
+  driverTexts: { flexGrow: 1, flexShrink: 1 },
 });

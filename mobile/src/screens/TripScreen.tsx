@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge, EmptyView, LoadingView, NavigationRow, Screen, TitleBar } from '@/components/ui';
 import { PositionRow } from '@/features/location/components/PositionRow';
@@ -9,12 +9,9 @@ import { LiveMap } from '@/features/trips/components/LiveMap';
 import { TripButton } from '@/features/trips/components/TripButton';
 import { TripStatus } from '@/features/trips/components/TripStatus';
 import { selectIsTripActive, selectRecordingStatus } from '@/features/trips/tripsSlice';
-import { useVisibleSelector } from '@/hooks';
+import { useIsLandscapePhone, useVisibleSelector } from '@/hooks';
 import { translate } from '@/i18n';
 import { SPACING } from '@/theme';
-
-/** In a lower landscape window, one column would push the trip button out of view. */
-const SINGLE_COLUMN_MIN_HEIGHT = 500;
 
 function HistoryLink(): ReactElement {
   const navigation = useNavigation();
@@ -28,8 +25,9 @@ function HistoryLink(): ReactElement {
 }
 
 function TripContent(): ReactElement {
-  const { width, height } = useWindowDimensions();
-  if (width > height && height < SINGLE_COLUMN_MIN_HEIGHT) {
+  const isLandscapePhone = useIsLandscapePhone();
+  // One column would push the trip button out of view.
+  if (isLandscapePhone) {
     return (
       <View style={styles.columns}>
         <View style={styles.column}>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { translate } from '@/i18n';
 import { joinPhrases } from '@/lib/joinPhrases';
@@ -10,6 +10,9 @@ import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** With less room at the default text size, the action moves under the text. */
+const MIN_TEXT_WIDTH = 112;
 
 interface BannerProps {
   tone: Tone;
@@ -35,13 +38,14 @@ export function Banner({
   onPress,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { foreground, background } = TONE_COLORS[tone];
 
   const row = (
     <View style={styles.row}>
       <Icon name={icon} color={foreground} />
       <View style={styles.body}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <Text weight="medium" color={foreground}>
             {title}
           </Text>
@@ -101,7 +105,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  texts: { flexGrow: 1, flexShrink: 1 },
   action: {
     justifyContent: 'center',
     maxWidth: '100%',

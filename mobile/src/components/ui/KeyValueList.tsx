@@ -25,7 +25,7 @@ export function KeyValueList({ rows }: { rows: KeyValueRow[] }): ReactElement {
           style={[styles.row, index > 0 && styles.divided, { borderColor: colors.border }]}
         >
           <Text color="textSecondary">{label}</Text>
-          <Text weight="medium" color={valueColor}>
+          <Text weight="medium" color={valueColor} style={styles.value}>
             {value}
           </Text>
         </View>
@@ -43,5 +43,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.lg,
     paddingVertical: SPACING.md,
   },
+  value: { maxWidth: '100%' },
   divided: { borderTopWidth: SIZE.border },
 });

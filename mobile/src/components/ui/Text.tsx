@@ -16,6 +16,8 @@ interface TextProps extends NativeTextProps {
   /** Replaces the variant's weight. */
   weight?: FontWeight;
   isCentered?: boolean;
+  /** Keeps a changing number from jittering. Inter also widens hyphens, so prose omits it. */
+  isTabular?: boolean;
 }
 
 export function Text({
@@ -23,6 +25,7 @@ export function Text({
   color = 'text',
   weight,
   isCentered = false,
+  isTabular = false,
   style,
   ...textProps
 }: TextProps): ReactElement {
@@ -30,7 +33,7 @@ export function Text({
   return (
     <NativeText
       // Display text is large already, and a number cannot wrap.
-      maxFontSizeMultiplier={variant === 'display' ? 1.5 : 2}
+      maxFontSizeMultiplier={variant === 'display' || variant === 'displayLarge' ? 1.5 : 2}
       {...textProps}
       style={[
         styles.text,
@@ -38,6 +41,7 @@ export function Text({
         { color: colors[color] },
         weight && { fontFamily: FONT_FAMILIES[weight] },
         isCentered && styles.centered,
+        isTabular && styles.tabular,
         style,
       ]}
     />
@@ -45,6 +49,7 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  text: { flexShrink: 1 },
+  tabular: { fontVariant: ['tabular-nums'] },
   centered: { textAlign: 'center' },
 });

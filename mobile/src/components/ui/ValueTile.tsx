@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useColumnWidth } from '@/hooks/useColumnWidth';
 import { joinPhrases } from '@/lib/joinPhrases';
 import { RADIUS, SPACING, TONE_COLORS, useTheme } from '@/theme';
 
@@ -9,14 +10,22 @@ import { LevelBar } from './LevelBar';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const MIN_REGULAR_WINDOW_WIDTH = 375;
+const MIN_REGULAR_COLUMN_WIDTH = 375;
+
+const TEXT_VARIANTS = {
+  regular: { label: 'label', value: 'title', detail: 'caption' },
+  large: { label: 'label', value: 'display', detail: 'caption' },
+  extraLarge: { label: 'body', value: 'displayLarge', detail: 'body' },
+} as const;
+
+export type TileSize = keyof typeof TEXT_VARIANTS;
 
 interface ValueTileProps {
   label: string;
   value: string;
   unit?: string;
   caption?: string;
-  isLarge?: boolean;
+  size?: TileSize;
   /** Adds a level bar. */
   levelPct?: number;
   /** Colors the tile, and names the problem on its top edge. */
@@ -33,7 +42,7 @@ export function ValueTile({
   value,
   unit,
   caption,
-  isLarge = false,
+  size = 'regular',
   levelPct,
   warning,
   isStale = false,
@@ -42,7 +51,8 @@ export function ValueTile({
   onPress,
 }: ValueTileProps): ReactElement {
   const { colors } = useTheme();
-  const isCompact = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
+  const isCompact = useColumnWidth() < MIN_REGULAR_COLUMN_WIDTH;
+  const variants = TEXT_VARIANTS[size];
   const tone = warning?.tone;
   const stateColor = isStale ? 'textStale' : tone;
   const detailColor = tone ?? 'textSecondary';
@@ -53,32 +63,34 @@ export function ValueTile({
         styles.fill,
         styles.card,
         isCompact && styles.compactCard,
+        size === 'extraLarge' && styles.extraLargeCard,
         tone && {
           backgroundColor: colors[TONE_COLORS[tone].background],
           borderColor: colors[tone],
         },
       ]}
     >
-      <Text variant={isCompact ? 'caption' : 'label'} color={detailColor}>
+      <Text variant={isCompact ? 'caption' : variants.label} color={detailColor}>
         {label}
       </Text>
       <View style={styles.valueRow}>
         <Text
-          variant={isLarge ? 'display' : 'title'}
+          isTabular
+          variant={variants.value}
           weight={isStale ? 'regular' : 'medium'}
           color={stateColor}
         >
           {value}
         </Text>
         {unit ? (
-          <Text variant="caption" color={detailColor}>
+          <Text variant={variants.detail} color={detailColor}>
             {unit}
           </Text>
         ) : null}
       </View>
       {levelPct !== undefined && <LevelBar levelPct={levelPct} color={stateColor ?? 'primary'} />}
       {caption ? (
-        <Text variant="caption" color={detailColor}>
+        <Text isTabular variant={variants.detail} color={detailColor}>
           {caption}
         </Text>
       ) : null}
@@ -115,6 +127,11 @@ const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
   card: { paddingLeft: SPACING.md, paddingRight: SPACING.sm, paddingVertical: SPACING.sm },
   compactCard: { paddingLeft: SPACING.sm, paddingRight: SPACING.xs },
+  extraLargeCard: {
+    paddingLeft: SPACING.gutter,
+    paddingRight: SPACING.lg,
+    paddingVertical: SPACING.xl,
+  },
   // Out of the layout flow, so that a warning moves no tile.
   warningTag: {
     position: 'absolute',

@@ -22,4 +22,4 @@ export { TextField } from './TextField';
 export { TileRow } from './TileRow';
 export { TitleBar } from './TitleBar';
 export { Touchable } from './Touchable';
-export { ValueTile } from './ValueTile';
+export { ValueTile, type TileSize } from './ValueTile';

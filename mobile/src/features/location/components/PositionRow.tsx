@@ -41,7 +41,7 @@ export function PositionRow(): ReactElement {
         <Text variant="caption" color="textSecondary">
           {translate(isCurrent ? 'trips.position.current' : 'trips.position.lastKnown')}
         </Text>
-        <Text selectable weight="medium">
+        <Text selectable isTabular weight="medium">
           {position ? formatCoordinates(position) : translate('trips.position.none')}
         </Text>
         {position && !isCurrent && (

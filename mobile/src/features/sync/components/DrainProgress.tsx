@@ -29,7 +29,7 @@ export function DrainProgress({ drainedCount, pendingCount }: DrainProgressProps
       style={styles.card}
     >
       <Text weight="medium">{title}</Text>
-      <Text variant="label" color="textSecondary">
+      <Text isTabular variant="label" color="textSecondary">
         {message}
       </Text>
       <LevelBar levelPct={(100 * drainedCount) / totalCount} color="primary" />

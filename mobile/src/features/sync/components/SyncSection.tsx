@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { KeyValueList, SectionTitle, type KeyValueRow } from '@/components/ui';
-import { useFormatters, useVisibleSelector } from '@/hooks';
+import { useDayAndTimeFormatter, useFormatters, useVisibleSelector } from '@/hooks';
 import { translate } from '@/i18n';
 
 import { selectSync } from '../syncSlice';
@@ -10,7 +10,8 @@ import { SyncSummary } from './SyncSummary';
 
 export function SyncSection(): ReactElement {
   const { pendingCount, failedCount, lastSyncAtMs } = useVisibleSelector(selectSync);
-  const { formatInteger, formatDayAndTime } = useFormatters();
+  const { formatInteger } = useFormatters();
+  const formatDayAndTime = useDayAndTimeFormatter();
 
   const rows: KeyValueRow[] = [
     { label: translate('sync.pendingItems'), value: formatInteger(pendingCount) },

@@ -19,6 +19,8 @@ function getAppearance(condition: SyncCondition): { tone: Tone; icon: IconName }
       return { tone: 'neutral', icon: 'cloud-offline-outline' };
     case 'rejected':
       return { tone: 'danger', icon: 'alert-circle-outline' };
+    case 'storage':
+      return { tone: 'danger', icon: 'save-outline' };
     default:
       return { tone: 'warning', icon: 'cloud-offline-outline' };
   }

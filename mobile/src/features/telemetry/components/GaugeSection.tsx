@@ -2,7 +2,7 @@ import type { MetricName } from '@cabsight/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SectionTitle, TileRow } from '@/components/ui';
+import { SectionTitle, TileRow, type TileSize } from '@/components/ui';
 import { SPACING } from '@/theme';
 
 import { GaugeTile } from './GaugeTile';
@@ -10,22 +10,22 @@ import { GaugeTile } from './GaugeTile';
 interface GaugeSectionProps {
   title?: string;
   metrics: MetricName[];
-  isLarge: boolean;
+  size: TileSize;
   minTileWidth?: number;
 }
 
 export function GaugeSection({
   title,
   metrics,
-  isLarge,
+  size,
   minTileWidth,
 }: GaugeSectionProps): ReactElement {
   return (
-    <View style={title ? styles.titledSection : undefined}>
+    <View style={[styles.fill, styles.section]}>
       {title ? <SectionTitle title={title} /> : null}
-      <TileRow minTileWidth={minTileWidth}>
+      <TileRow minTileWidth={minTileWidth} style={styles.fill}>
         {metrics.map((metric) => (
-          <GaugeTile key={metric} metric={metric} isLarge={isLarge} />
+          <GaugeTile key={metric} metric={metric} size={size} />
         ))}
       </TileRow>
     </View>
@@ -33,5 +33,7 @@ export function GaugeSection({
 }
 
 const styles = StyleSheet.create({
-  titledSection: { gap: SPACING.sm, paddingTop: SPACING.xs },
+  // Sections that share a row get equal heights.
+  fill: { flexGrow: 1 },
+  section: { gap: SPACING.sm },
 });

@@ -1,7 +1,7 @@
 import type { MetricName } from '@cabsight/contract';
 import type { ReactElement } from 'react';
 
-import { ValueTile } from '@/components/ui';
+import { ValueTile, type TileSize } from '@/components/ui';
 import { useAppDispatch, useFormatters, useVisibleSelector } from '@/hooks';
 import { translate } from '@/i18n';
 
@@ -13,10 +13,10 @@ const METRICS_WITH_LEVEL_BAR: MetricName[] = ['fuelPct', 'defPct', 'engineLoadPc
 
 interface GaugeTileProps {
   metric: MetricName;
-  isLarge: boolean;
+  size: TileSize;
 }
 
-export function GaugeTile({ metric, isLarge }: GaugeTileProps): ReactElement {
+export function GaugeTile({ metric, size }: GaugeTileProps): ReactElement {
   const dispatch = useAppDispatch();
   const formatters = useFormatters();
   const gauge = useVisibleSelector((state) => selectGauge(state, metric));
@@ -25,7 +25,7 @@ export function GaugeTile({ metric, isLarge }: GaugeTileProps): ReactElement {
     <ValueTile
       {...describeGauge(metric, gauge, formatters)}
       label={translate(`dashboard.metrics.${metric}.shortLabel`)}
-      isLarge={isLarge}
+      size={size}
       levelPct={METRICS_WITH_LEVEL_BAR.includes(metric) ? (gauge?.sample.value ?? 0) : undefined}
       accessibilityHint={translate('dashboard.history.hint')}
       onPress={() => dispatch(metricHistoryOpened(metric))}

@@ -32,7 +32,7 @@ function CurrentValue({ metric }: { metric: MetricName }): ReactElement | null {
   return (
     <View accessible accessibilityLabel={accessibilityLabel} style={styles.currentRow}>
       <View style={styles.quantity}>
-        <Text variant="display" color={isStale ? 'textStale' : warning?.tone}>
+        <Text isTabular variant="display" color={isStale ? 'textStale' : warning?.tone}>
           {value}
         </Text>
         <Text color="textSecondary">{unit}</Text>

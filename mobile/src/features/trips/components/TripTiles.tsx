@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { TileRow, ValueTile } from '@/components/ui';
-import { useFormatters } from '@/hooks';
+import { useColumnWidth, useFormatters } from '@/hooks';
 import { translate } from '@/i18n';
 import { joinPhrases } from '@/lib/joinPhrases';
 
 import type { Trip } from '../trip';
 
-/** On a narrower phone, two large values do not fit side by side. */
-const LARGE_TILES_MIN_WINDOW_WIDTH = 370;
+/** In a narrower column, two large values do not fit side by side. */
+const LARGE_TILES_MIN_COLUMN_WIDTH = 370;
 
 interface TripTilesProps {
   trip: Trip;
@@ -23,14 +22,15 @@ export function TripTiles({
   durationCaption,
 }: TripTilesProps): ReactElement {
   const { formatDistance, formatDuration } = useFormatters();
-  const isLarge = useWindowDimensions().width >= LARGE_TILES_MIN_WINDOW_WIDTH;
+  const isLarge = useColumnWidth() >= LARGE_TILES_MIN_COLUMN_WIDTH;
+  const size = isLarge ? 'large' : 'regular';
   const distance = formatDistance(trip.distanceKm);
   const distanceLabel = translate('trips.distance');
 
   return (
-    <TileRow minTileWidth={isLarge ? 160 : 130}>
+    <TileRow minTileWidth={isLarge ? 160 : 120}>
       <ValueTile
-        isLarge={isLarge}
+        size={size}
         label={distanceLabel}
         value={distance.value}
         unit={distance.unit}
@@ -38,7 +38,7 @@ export function TripTiles({
         accessibilityLabel={joinPhrases([distanceLabel, distance.spokenText, distanceCaption])}
       />
       <ValueTile
-        isLarge={isLarge}
+        size={size}
         label={translate('trips.duration')}
         value={formatDuration(trip.durationSec)}
         caption={durationCaption}
