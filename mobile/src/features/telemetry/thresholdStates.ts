@@ -3,6 +3,9 @@ import type { Metrics } from '@cabsight/contract';
 import { getCurrentMetrics, type Samples } from './samples';
 import { THRESHOLDS, type Threshold } from './thresholds';
 
+/** Short, so that a tile does not read "Fuel 90%, Low" after a fill-up. */
+const CLEAR_HOLD_MS = 5_000;
+
 export interface ThresholdState {
   threshold: Threshold;
   isRaised: boolean;
@@ -38,8 +41,8 @@ function updateThresholdState(
 
   // The hold is measured between samples, so one bad sample followed by silence raises nothing.
   const pendingSinceMs = state.pendingSinceMs ?? sample.timestampMs;
-  if (sample.timestampMs - pendingSinceMs < threshold.holdMs)
-    return { threshold, isRaised, pendingSinceMs };
+  const holdMs = isRaised ? CLEAR_HOLD_MS : threshold.holdMs;
+  if (sample.timestampMs - pendingSinceMs < holdMs) return { threshold, isRaised, pendingSinceMs };
   return { threshold, isRaised: !isRaised, pendingSinceMs: null };
 }
 

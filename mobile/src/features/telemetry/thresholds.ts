@@ -12,7 +12,7 @@ export interface Threshold {
   raiseAt: number;
   /** The value must return to this to clear it, so noise around `raiseAt` changes nothing. */
   clearAt: number;
-  /** How long the value must stay there, both to raise and to clear. */
+  /** How long the value must stay at or beyond `raiseAt`. */
   holdMs: number;
   appliesTo?: (metrics: Metrics, isRaised: boolean) => boolean;
 }

@@ -56,6 +56,12 @@ it('clears a warning only after its hold time', () => {
   expect(getSeverities('coolantC', frames).slice(-2)).toEqual(['warning', null]);
 });
 
+it('clears low fuel 5 s after a fill-up', () => {
+  const frames = [...buildFrames(31, { fuelPct: 10 }), ...buildFrames(6, { fuelPct: 90 })];
+
+  expect(getSeverities('fuelPct', frames).slice(-2)).toEqual(['warning', null]);
+});
+
 it('keeps a warning through any noise around its threshold', () => {
   const noise = fc.array(fc.record({ coolantC: fc.integer({ min: 101, max: 105 }) }), {
     minLength: 60,
