@@ -39,6 +39,6 @@ export type MessageKey = MessagePath<typeof en>;
 export const i18n = new I18n({ en });
 
 /** Returns the message with each `%{name}` replaced. `values.count` selects the plural form. */
-export function translate(key: MessageKey, values?: TranslateOptions): string {
+export function formatMessage(key: MessageKey, values?: TranslateOptions): string {
   return i18n.t(key, values);
 }

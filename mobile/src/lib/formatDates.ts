@@ -4,7 +4,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { startOfDay } from 'date-fns/startOfDay';
 
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import type { LocaleSettings } from '@/services/device/DeviceService';
 
 /** The Dashboard's tiles share a few timestamps, and formatting one takes four Intl calls. */
@@ -52,8 +52,8 @@ export function createDateFormatters({
 
   function formatRelativeDay(timestampMs: number, nowMs: number = Date.now()): string {
     const ageInDays = differenceInCalendarDays(nowMs, timestampMs, options);
-    if (ageInDays === 0) return translate('common.today');
-    if (ageInDays === 1) return translate('common.yesterday');
+    if (ageInDays === 0) return formatMessage('common.today');
+    if (ageInDays === 1) return formatMessage('common.yesterday');
     return formatDay(timestampMs);
   }
 
@@ -63,7 +63,7 @@ export function createDateFormatters({
     formatDay,
     formatRelativeDay,
     formatDayAndTime: (timestampMs, nowMs) =>
-      translate('common.dayAndTime', {
+      formatMessage('common.dayAndTime', {
         day: formatRelativeDay(timestampMs, nowMs),
         time: formatTime(timestampMs),
       }),

@@ -1,6 +1,6 @@
 import type { MetricName } from '@cabsight/contract';
 
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import type { LocaleSettings } from '@/services/device/DeviceService';
 
 import { getDisplayUnit } from './units';
@@ -45,13 +45,13 @@ export function createQuantityFormatters({
 
   function formatMetric(metric: MetricName, storedValue: number | null): FormattedQuantity {
     const { name, convertValue } = getDisplayUnit(metric, regionCode);
-    const unit = translate(`common.units.${name}.symbol`);
+    const unit = formatMessage(`common.units.${name}.symbol`);
     if (storedValue === null) {
       return {
         value: MISSING_VALUE,
         unit,
         text: MISSING_VALUE,
-        spokenText: translate('common.noData'),
+        spokenText: formatMessage('common.noData'),
       };
     }
 
@@ -63,7 +63,7 @@ export function createQuantityFormatters({
       value,
       unit,
       text: name === 'percent' ? `${value}${unit}` : `${value} ${unit}`,
-      spokenText: `${value} ${translate(`common.units.${name}.spoken`)}`,
+      spokenText: `${value} ${formatMessage(`common.units.${name}.spoken`)}`,
     };
   }
 

@@ -1,6 +1,6 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import type { LocaleSettings } from '@/services/device/DeviceService';
 
 import { createDateFormatters, type DateFormatters } from './formatDates';
@@ -18,13 +18,13 @@ function formatDuration(durationSec: number): string {
   const hours = Math.floor(durationSec / 3_600);
   const minutes = Math.floor(durationSec / 60) % 60;
   if (hours > 0) {
-    return translate('common.duration.hoursAndMinutes', {
+    return formatMessage('common.duration.hoursAndMinutes', {
       hours,
       minutes: String(minutes).padStart(2, '0'),
     });
   }
-  if (minutes > 0) return translate('common.duration.minutes', { minutes });
-  return translate('common.duration.seconds', { seconds: Math.floor(durationSec) });
+  if (minutes > 0) return formatMessage('common.duration.minutes', { minutes });
+  return formatMessage('common.duration.seconds', { seconds: Math.floor(durationSec) });
 }
 
 function formatCoordinates({ lat, lon }: Position): string {

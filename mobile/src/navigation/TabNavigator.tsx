@@ -10,7 +10,7 @@ import { Icon, Text, type IconName } from '@/components/ui';
 import { selectActiveFaultCount } from '@/features/faults/faultsSlice';
 import { useStatusAnnouncements } from '@/features/link/components/useStatusAnnouncements';
 import { useIsLandscapePhone, useVisibleSelector } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import { DashboardScreen } from '@/screens/DashboardScreen';
 import { FaultsScreen } from '@/screens/FaultsScreen';
 import { ProfileScreen } from '@/screens/ProfileScreen';
@@ -66,7 +66,7 @@ export function TabNavigator(): ReactElement {
   const faultBadgeOptions: BottomTabNavigationOptions = {
     tabBarBadge: faultCount,
     tabBarBadgeStyle: [styles.badge, { backgroundColor: colors.danger, color: colors.onPrimary }],
-    tabBarAccessibilityLabel: translate('common.tabs.faultsWithCount', { count: faultCount }),
+    tabBarAccessibilityLabel: formatMessage('common.tabs.faultsWithCount', { count: faultCount }),
   };
 
   return (
@@ -80,7 +80,7 @@ export function TabNavigator(): ReactElement {
         name="Home"
         component={DashboardScreen}
         options={createTabOptions(
-          translate('common.tabs.home'),
+          formatMessage('common.tabs.home'),
           'speedometer-outline',
           'speedometer',
         )}
@@ -88,20 +88,20 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen
         name="Trip"
         component={TripScreen}
-        options={createTabOptions(translate('common.tabs.trip'), 'map-outline', 'map')}
+        options={createTabOptions(formatMessage('common.tabs.trip'), 'map-outline', 'map')}
       />
       <Tab.Screen
         name="Faults"
         component={FaultsScreen}
         options={{
-          ...createTabOptions(translate('common.tabs.faults'), 'warning-outline', 'warning'),
+          ...createTabOptions(formatMessage('common.tabs.faults'), 'warning-outline', 'warning'),
           ...(faultCount > 0 && faultBadgeOptions),
         }}
       />
       <Tab.Screen
         name="Profile"
         component={ProfileScreen}
-        options={createTabOptions(translate('common.tabs.profile'), 'person-outline', 'person')}
+        options={createTabOptions(formatMessage('common.tabs.profile'), 'person-outline', 'person')}
       />
     </Tab.Navigator>
   );

@@ -7,7 +7,7 @@ import { faultLookupRequested, selectFaultLookup } from '@/features/faults/fault
 import { selectLoadedFault } from '@/features/faults/faultSelectors';
 import { alertDismissed } from '@/features/faults/faultsSlice';
 import { useAppDispatch, useVisibleSelector } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import type { RootScreenProps } from '@/navigation/routes';
 
 export function FaultDetailScreen({
@@ -34,21 +34,23 @@ export function FaultDetailScreen({
     <Screen
       // An alert can change the fault of an open screen. The key scrolls back to What to do.
       key={faultId}
-      titleBar={<TitleBar title={translate('faults.detail.title')} onBack={navigation.goBack} />}
+      titleBar={
+        <TitleBar title={formatMessage('faults.detail.title')} onBack={navigation.goBack} />
+      }
       footer={fault && <ShareFaultButton fault={fault} />}
     >
       {status === 'loading' && <LoadingView />}
       {status === 'error' && (
         <ErrorView
-          title={translate('faults.detail.errorTitle')}
+          title={formatMessage('faults.detail.errorTitle')}
           onRetry={() => dispatch(faultLookupRequested({ faultId }))}
         />
       )}
       {status === 'ready' && !fault && (
         <EmptyView
           icon="archive-outline"
-          title={translate('faults.detail.missingTitle')}
-          message={translate('faults.detail.missingMessage')}
+          title={formatMessage('faults.detail.missingTitle')}
+          message={formatMessage('faults.detail.missingMessage')}
         />
       )}
       {fault && <FaultDetail fault={fault} />}

@@ -16,7 +16,7 @@ import {
 import { selectActiveFaults } from '@/features/faults/faultsSlice';
 import { ConnectionBadge } from '@/features/link/components/ConnectionBadge';
 import { useAppDispatch, useAppSelector, useVisibleSelector } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import { SPACING } from '@/theme';
 
 export function FaultsScreen(): ReactElement {
@@ -49,12 +49,12 @@ export function FaultsScreen(): ReactElement {
           <Banner
             tone="success"
             icon="checkmark-circle"
-            title={translate('faults.list.noActiveFaults')}
+            title={formatMessage('faults.list.noActiveFaults')}
           />
         )}
         {isSectionStart && (
           <View style={fault.state === 'cleared' && styles.clearedTitle}>
-            <SectionTitle title={translate(`faults.states.${fault.state}`)} />
+            <SectionTitle title={formatMessage(`faults.states.${fault.state}`)} />
           </View>
         )}
         <FaultListItem fault={fault} onPress={openFault} />
@@ -64,7 +64,7 @@ export function FaultsScreen(): ReactElement {
 
   return (
     <Screen
-      titleBar={<TitleBar title={translate('faults.title')} trailing={<ConnectionBadge />} />}
+      titleBar={<TitleBar title={formatMessage('faults.title')} trailing={<ConnectionBadge />} />}
       isScrollable={false}
     >
       <FlatList

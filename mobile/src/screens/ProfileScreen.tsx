@@ -17,7 +17,7 @@ import { selectAppVersion } from '@/features/device/deviceSlice';
 import { SignOutButton } from '@/features/sync/components/SignOutButton';
 import { SyncSection } from '@/features/sync/components/SyncSection';
 import { useAppSelector, useVisibleSelector } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import { RADIUS, SPACING, useTheme } from '@/theme';
 
 /** With less room at the default text size, the name moves under the avatar. */
@@ -37,7 +37,7 @@ function DriverCard({ profile: { driver, fleetName } }: { profile: Profile }): R
           {fleetName}
         </Text>
         <Text variant="label" color="textSecondary">
-          {translate('sync.profile.driverId', { driverCode: driver.driverCode })}
+          {formatMessage('sync.profile.driverId', { driverCode: driver.driverCode })}
         </Text>
       </View>
     </Card>
@@ -48,15 +48,15 @@ function TruckSection({ truck }: { truck: Truck }): ReactElement {
   const { unitNumber, year, make, model, vin } = truck;
   return (
     <>
-      <SectionTitle title={translate('sync.profile.truck')} />
+      <SectionTitle title={formatMessage('sync.profile.truck')} />
       <KeyValueList
         rows={[
-          { label: translate('sync.profile.unitNumber'), value: unitNumber },
+          { label: formatMessage('sync.profile.unitNumber'), value: unitNumber },
           {
-            label: translate('sync.profile.model'),
-            value: translate('sync.profile.modelValue', { year, make, model }),
+            label: formatMessage('sync.profile.model'),
+            value: formatMessage('sync.profile.modelValue', { year, make, model }),
           },
-          { label: translate('sync.profile.vin'), value: vin },
+          { label: formatMessage('sync.profile.vin'), value: vin },
         ]}
       />
     </>
@@ -68,13 +68,13 @@ export function ProfileScreen(): ReactElement {
   const version = useAppSelector(selectAppVersion);
 
   return (
-    <Screen titleBar={<TitleBar title={translate('sync.profile.title')} />}>
+    <Screen titleBar={<TitleBar title={formatMessage('sync.profile.title')} />}>
       {profile ? <DriverCard profile={profile} /> : <LoadingView />}
       <SyncSection />
       {profile?.truck && <TruckSection truck={profile.truck} />}
       <SignOutButton />
       <Text variant="caption" color="textSecondary" isCentered>
-        {translate('sync.profile.version', { version })}
+        {formatMessage('sync.profile.version', { version })}
       </Text>
     </Screen>
   );

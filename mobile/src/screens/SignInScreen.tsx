@@ -5,7 +5,7 @@ import { BrandMark, Button, Screen, Sheet, Text } from '@/components/ui';
 import { SessionEndBanner } from '@/features/auth/components/SessionEndBanner';
 import { SignInForm } from '@/features/auth/components/SignInForm';
 import { useIsKeyboardVisible } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import { SPACING } from '@/theme';
 
 /** In a shorter window the logo would push the Sign in button off the screen. */
@@ -30,9 +30,9 @@ export function SignInScreen(): ReactElement {
         </View>
       )}
       <Text variant="display" weight="medium" accessibilityRole="header">
-        {translate('auth.appName')}
+        {formatMessage('auth.appName')}
       </Text>
-      <Text color="textSecondary">{translate('auth.tagline')}</Text>
+      <Text color="textSecondary">{formatMessage('auth.tagline')}</Text>
     </View>
   );
 
@@ -40,13 +40,17 @@ export function SignInScreen(): ReactElement {
     <Screen navyHeader={!isKeyboardVisible && header} contentStyle={styles.content}>
       {!isKeyboardVisible && <SessionEndBanner />}
       <SignInForm />
-      <Button variant="link" label={translate('auth.forgotPassword.label')} onPress={showHelp} />
+      <Button
+        variant="link"
+        label={formatMessage('auth.forgotPassword.label')}
+        onPress={showHelp}
+      />
       <Sheet
         isVisible={isHelpVisible}
-        title={translate('auth.forgotPassword.title')}
+        title={formatMessage('auth.forgotPassword.title')}
         onClose={() => setIsHelpVisible(false)}
       >
-        <Text color="textSecondary">{translate('auth.forgotPassword.message')}</Text>
+        <Text color="textSecondary">{formatMessage('auth.forgotPassword.message')}</Text>
       </Sheet>
     </Screen>
   );

@@ -8,7 +8,7 @@ import {
   tripDetailOpened,
 } from '@/features/trips/tripHistorySlice';
 import { useAppDispatch, useAppSelector, useFormatters } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import type { RootScreenProps } from '@/navigation/routes';
 
 export function TripDetailScreen({
@@ -20,7 +20,7 @@ export function TripDetailScreen({
   const { formatDay } = useFormatters();
   const result = useAppSelector((state) => selectTripDetail(state, tripId));
   const detail = result.status === 'ready' ? result.data : null;
-  const title = detail ? formatDay(detail.trip.startedAt) : translate('trips.title');
+  const title = detail ? formatDay(detail.trip.startedAt) : formatMessage('trips.title');
 
   useEffect(() => {
     dispatch(tripDetailOpened({ tripId }));
@@ -34,15 +34,15 @@ export function TripDetailScreen({
       {result.status === 'loading' && <LoadingView />}
       {result.status === 'error' && (
         <ErrorView
-          title={translate('trips.detail.loadError')}
+          title={formatMessage('trips.detail.loadError')}
           onRetry={() => dispatch(tripDetailOpened({ tripId }))}
         />
       )}
       {result.status === 'ready' && !detail && (
         <EmptyView
           icon="archive-outline"
-          title={translate('trips.detail.missing')}
-          message={translate('trips.detail.missingHint')}
+          title={formatMessage('trips.detail.missing')}
+          message={formatMessage('trips.detail.missingHint')}
         />
       )}
       {detail && (

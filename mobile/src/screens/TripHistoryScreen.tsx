@@ -8,7 +8,7 @@ import {
   tripHistoryOpened,
 } from '@/features/trips/tripHistorySlice';
 import { useAppDispatch, useAppSelector, useCurrentMinuteMs, useFormatters } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import type { RootScreenProps } from '@/navigation/routes';
 
 export function TripHistoryScreen({ navigation }: RootScreenProps<'TripHistory'>): ReactElement {
@@ -33,21 +33,23 @@ export function TripHistoryScreen({ navigation }: RootScreenProps<'TripHistory'>
 
   return (
     <Screen
-      titleBar={<TitleBar title={translate('trips.history.title')} onBack={navigation.goBack} />}
+      titleBar={
+        <TitleBar title={formatMessage('trips.history.title')} onBack={navigation.goBack} />
+      }
       isScrollable={!hasTrips}
     >
       {history.status === 'loading' && <LoadingView />}
       {history.status === 'error' && (
         <ErrorView
-          title={translate('trips.history.loadError')}
+          title={formatMessage('trips.history.loadError')}
           onRetry={() => dispatch(tripHistoryOpened())}
         />
       )}
       {history.status === 'ready' && !hasTrips && (
         <EmptyView
           icon="time-outline"
-          title={translate('trips.history.empty')}
-          message={translate('trips.history.emptyHint')}
+          title={formatMessage('trips.history.empty')}
+          message={formatMessage('trips.history.emptyHint')}
         />
       )}
       {hasTrips && <TripList history={history.data} onPressTrip={openTrip} />}

@@ -10,7 +10,7 @@ import { TripButton } from '@/features/trips/components/TripButton';
 import { TripStatus } from '@/features/trips/components/TripStatus';
 import { selectIsTripActive, selectRecordingStatus } from '@/features/trips/tripsSlice';
 import { useIsLandscapePhone, useVisibleSelector } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import { SPACING } from '@/theme';
 
 function HistoryLink(): ReactElement {
@@ -18,7 +18,7 @@ function HistoryLink(): ReactElement {
   return (
     <NavigationRow
       icon="time-outline"
-      title={translate('trips.history.title')}
+      title={formatMessage('trips.history.title')}
       onPress={() => navigation.navigate('TripHistory')}
     />
   );
@@ -56,11 +56,11 @@ function TripContent(): ReactElement {
 export function TripScreen(): ReactElement {
   const recordingStatus = useVisibleSelector(selectRecordingStatus);
   const isTripActive = useVisibleSelector(selectIsTripActive);
-  const badge = isTripActive && <Badge label={translate('trips.recording')} tone="success" />;
+  const badge = isTripActive && <Badge label={formatMessage('trips.recording')} tone="success" />;
 
   return (
     <Screen
-      titleBar={<TitleBar title={translate('trips.title')} trailing={badge} />}
+      titleBar={<TitleBar title={formatMessage('trips.title')} trailing={badge} />}
       banners={<StorageBanner />}
     >
       {recordingStatus === 'loading' && <LoadingView />}
@@ -68,8 +68,8 @@ export function TripScreen(): ReactElement {
         <EmptyView
           icon="alert-circle-outline"
           tone="danger"
-          title={translate('trips.loadError')}
-          message={translate('trips.loadErrorHint')}
+          title={formatMessage('trips.loadError')}
+          message={formatMessage('trips.loadErrorHint')}
         />
       )}
       {recordingStatus === 'ready' && <TripContent />}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import { joinPhrases } from '@/lib/joinPhrases';
 import { RADIUS, SIZE, SPACING, TONE_COLORS, useTheme, type Tone } from '@/theme';
 
@@ -71,7 +71,7 @@ export function Banner({
       {onDismiss && (
         <IconButton
           icon="close"
-          label={translate('common.dismiss')}
+          label={formatMessage('common.dismiss')}
           color={foreground}
           onPress={onDismiss}
           style={styles.dismiss}

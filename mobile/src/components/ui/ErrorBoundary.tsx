@@ -1,6 +1,6 @@
 import { Component, type ReactNode } from 'react';
 
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import { logError } from '@/lib/logError';
 
 import { Screen } from './Screen';
@@ -27,7 +27,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBound
     return (
       <Screen>
         <ErrorView
-          title={translate('common.renderError')}
+          title={formatMessage('common.renderError')}
           onRetry={() => this.setState({ hasError: false })}
         />
       </Screen>

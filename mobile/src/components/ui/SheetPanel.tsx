@@ -12,7 +12,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import { RADIUS, SPACING, useTheme } from '@/theme';
 
 import { IconButton } from './IconButton';
@@ -106,7 +106,7 @@ export function SheetPanel({
           </Text>
           <IconButton
             icon="close"
-            label={translate('common.close')}
+            label={formatMessage('common.close')}
             color="textSecondary"
             onPress={onClose}
           />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import { RADIUS, SPACING, TONE_COLORS, useTheme, type Tone } from '@/theme';
 
 import { Button, type ButtonAction } from './Button';
@@ -9,7 +9,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 export function LoadingView({
-  label = translate('common.loading'),
+  label = formatMessage('common.loading'),
 }: {
   label?: string;
 }): ReactElement {
@@ -73,7 +73,7 @@ interface ErrorViewProps {
 
 export function ErrorView({
   title,
-  message = translate('common.errorAdvice'),
+  message = formatMessage('common.errorAdvice'),
   onRetry,
 }: ErrorViewProps): ReactElement {
   return (
@@ -82,7 +82,7 @@ export function ErrorView({
       tone="danger"
       title={title}
       message={message}
-      action={{ label: translate('common.retry'), onPress: onRetry }}
+      action={{ label: formatMessage('common.retry'), onPress: onRetry }}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import { FONT_FAMILIES, RADIUS, SIZE, SPACING, TEXT_STYLES, useTheme } from '@/theme';
 
 import { IconButton } from './IconButton';
@@ -62,7 +62,7 @@ export function TextField({
         {isPassword && (
           <IconButton
             icon={isPasswordShown ? 'eye-off-outline' : 'eye-outline'}
-            label={translate(isPasswordShown ? 'common.hidePassword' : 'common.showPassword')}
+            label={formatMessage(isPasswordShown ? 'common.hidePassword' : 'common.showPassword')}
             onPress={() => setIsPasswordShown(!isPasswordShown)}
             style={styles.passwordToggle}
           />

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import { SPACING } from '@/theme';
 
 import { ContentColumn } from './ContentColumn';
@@ -22,7 +22,7 @@ export function TitleBar({ title, onBack, trailing }: TitleBarProps): ReactEleme
       {onBack && (
         <IconButton
           icon="chevron-back"
-          label={translate('common.back')}
+          label={formatMessage('common.back')}
           onPress={onBack}
           style={styles.back}
         />

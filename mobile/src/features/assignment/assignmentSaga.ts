@@ -9,7 +9,7 @@ import { linkConnected } from '@/features/link/linkSlice';
 import { getValue, setValue } from '@/features/storage/keyValueRepository';
 import { tryWrite } from '@/features/storage/tryWrite';
 import { syncRequested } from '@/features/sync/syncSlice';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import { consumeActions } from '@/lib/consumeActions';
 import { logError } from '@/lib/logError';
 import { MINUTE_MS } from '@/lib/time';
@@ -44,8 +44,8 @@ function buildChangeNotification(truck: Truck | null): LocalNotification {
   return {
     id: 'assignment',
     channel: 'account',
-    title: translate(`assignment.${change}.title`),
-    body: translate(`assignment.${change}.body`, { unitNumber: truck?.unitNumber }),
+    title: formatMessage(`assignment.${change}.title`),
+    body: formatMessage(`assignment.${change}.body`, { unitNumber: truck?.unitNumber }),
   };
 }
 

@@ -1,4 +1,4 @@
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import type { RequestFailure } from '@/services/api/ApiError';
 
 const TEXT_GROUPS = {
@@ -19,7 +19,7 @@ export function describeRequestFailure({ kind, retryAfterSec }: RequestFailure):
   const group = TEXT_GROUPS[kind];
   const retryAfterMin = Math.ceil((retryAfterSec ?? 1) / 60);
   return {
-    title: translate(`auth.${group}.title`),
-    message: translate(`auth.${group}.message`, { count: retryAfterMin }),
+    title: formatMessage(`auth.${group}.title`),
+    message: formatMessage(`auth.${group}.message`, { count: retryAfterMin }),
   };
 }

@@ -2,7 +2,7 @@ import type { Channel } from 'redux-saga';
 import { call, race, take, type SagaGenerator } from 'typed-redux-saga';
 
 import type { Services } from '@/app/Services';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import { logError } from '@/lib/logError';
 import { toApiError } from '@/services/api/ApiError';
 import { postLogout } from '@/services/api/authApi';
@@ -43,8 +43,8 @@ export function* waitForSessionEnd(
       yield* call(tryShowNotification, notifications, {
         id: 'session-expired',
         channel: 'account' as const,
-        title: translate('auth.expiredNotification.title'),
-        body: translate('auth.expiredNotification.body'),
+        title: formatMessage('auth.expiredNotification.title'),
+        body: formatMessage('auth.expiredNotification.body'),
       });
       return 'expired';
     }

@@ -1,4 +1,4 @@
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 
 import { describeFault } from './descriptions/describeFault';
 import type { FaultEvent } from './faultEvent';
@@ -12,6 +12,6 @@ export function isEscalated(fault: FaultEvent): boolean {
 
 /** The table's advice for an escalated fault may say to keep driving, so it is replaced. */
 export function getAdvice(fault: FaultEvent): string {
-  if (isEscalated(fault)) return translate('faults.escalatedAdvice');
+  if (isEscalated(fault)) return formatMessage('faults.escalatedAdvice');
   return describeFault(fault.spn, fault.fmi).advice;
 }

@@ -3,7 +3,7 @@ import type { Truck } from '@cabsight/contract';
 import type { TruckPosition } from '@/features/location/truckPosition';
 import { getMetricLabel } from '@/features/telemetry/metricLabels';
 import type { Samples } from '@/features/telemetry/samples';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import { getFormatters } from '@/lib/formatters';
 import type { LocaleSettings } from '@/services/device/DeviceService';
 
@@ -19,16 +19,16 @@ interface LiveState {
 }
 
 function formatLine(label: string, value: string | null | undefined): string {
-  return translate('faults.share.line', {
+  return formatMessage('faults.share.line', {
     label,
-    value: value ?? translate('faults.share.unknown'),
+    value: value ?? formatMessage('faults.share.unknown'),
   });
 }
 
 /** The reader may be in another time zone, or read the text on another day. */
 function formatAbsoluteTime(timestampMs: number, locale: LocaleSettings): string {
   const { formatDay, formatTime } = getFormatters(locale);
-  return translate('faults.share.time', {
+  return formatMessage('faults.share.time', {
     day: formatDay(timestampMs),
     time: formatTime(timestampMs),
     timeZone: locale.timeZone,
@@ -47,27 +47,30 @@ export function formatShareText(fault: FaultEvent, live: LiveState): string {
   const startPosition = freezeFrame?.position;
 
   const lines = [
-    translate('faults.share.heading', {
+    formatMessage('faults.share.heading', {
       unitNumber: truck?.unitNumber,
       title: describeFault(fault.spn, fault.fmi).title,
     }),
-    formatLine(translate('faults.share.status'), formatFaultStatus(fault, assignedTruck?.id)),
-    formatLine(translate('faults.detail.code'), formatFaultCode(fault)),
-    formatLine(translate('faults.detail.reporter'), formatReporter(fault)),
-    formatLine(translate('faults.share.vin'), truck?.vin),
-    formatLine(translate('faults.detail.firstSeen'), formatAbsoluteTime(fault.firstSeen, locale)),
+    formatLine(formatMessage('faults.share.status'), formatFaultStatus(fault, assignedTruck?.id)),
+    formatLine(formatMessage('faults.detail.code'), formatFaultCode(fault)),
+    formatLine(formatMessage('faults.detail.reporter'), formatReporter(fault)),
+    formatLine(formatMessage('faults.share.vin'), truck?.vin),
+    formatLine(
+      formatMessage('faults.detail.firstSeen'),
+      formatAbsoluteTime(fault.firstSeen, locale),
+    ),
     formatLine(getMetricLabel('odometerKm'), odometerKm ? formatDistance(odometerKm).text : null),
     formatLine(
-      translate('faults.share.startPosition'),
+      formatMessage('faults.share.startPosition'),
       startPosition && formatCoordinates(startPosition),
     ),
   ];
   if (isLive && truckPosition) {
-    const timedPosition = translate('faults.share.timedPosition', {
+    const timedPosition = formatMessage('faults.share.timedPosition', {
       position: formatCoordinates(truckPosition),
       time: formatAbsoluteTime(truckPosition.timestampMs, locale),
     });
-    lines.push(formatLine(translate('faults.share.latestPosition'), timedPosition));
+    lines.push(formatLine(formatMessage('faults.share.latestPosition'), timedPosition));
   }
   return lines.join('\n');
 }

@@ -7,7 +7,7 @@ import type { SessionContext } from '@/app/sagaContext';
 import { profileApplied, selectAssignedTruck } from '@/features/assignment/assignmentSlice';
 import { appForegrounded, selectIsForeground } from '@/features/device/deviceSlice';
 import { permissionsRead } from '@/features/permissions/permissionsSlice';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import { consumeActions } from '@/lib/consumeActions';
 import { logError } from '@/lib/logError';
 import type {
@@ -23,8 +23,8 @@ const UPDATE_TRIGGERS = [profileApplied.type, permissionsRead.type, appForegroun
 function buildNotification(truck: Truck | null): ServiceNotification {
   const key = truck ? 'assigned' : 'unassigned';
   return {
-    title: translate(`link.service.${key}.title`, { unitNumber: truck?.unitNumber }),
-    body: translate(`link.service.${key}.body`),
+    title: formatMessage(`link.service.${key}.title`, { unitNumber: truck?.unitNumber }),
+    body: formatMessage(`link.service.${key}.body`),
   };
 }
 

@@ -1,6 +1,6 @@
 import type { MetricName } from '@cabsight/contract';
 
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import type { Formatters } from '@/lib/formatters';
 import { joinPhrases } from '@/lib/joinPhrases';
 
@@ -28,7 +28,7 @@ export function describeGauge(
     return {
       value,
       unit,
-      caption: translate('common.noData'),
+      caption: formatMessage('common.noData'),
       accessibilityLabel: phrase,
       isStale: true,
     };
@@ -39,8 +39,8 @@ export function describeGauge(
     return {
       value,
       unit,
-      caption: translate('dashboard.stale.caption', { time }),
-      accessibilityLabel: joinPhrases([phrase, translate('dashboard.stale.spoken', { time })]),
+      caption: formatMessage('dashboard.stale.caption', { time }),
+      accessibilityLabel: joinPhrases([phrase, formatMessage('dashboard.stale.spoken', { time })]),
       isStale: true,
     };
   }

@@ -1,15 +1,15 @@
 import type { MetricName } from '@cabsight/contract';
 
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 
 import type { Threshold } from './thresholds';
 
 /** Returns a name that needs no section title, such as "Oil pressure". */
 export function getMetricLabel(metric: MetricName): string {
-  return translate(`dashboard.metrics.${metric}.label`);
+  return formatMessage(`dashboard.metrics.${metric}.label`);
 }
 
 /** Returns a word such as "Low". */
 export function getWarningLabel({ direction, severity }: Threshold): string {
-  return translate(`dashboard.warnings.${direction}.${severity}`);
+  return formatMessage(`dashboard.warnings.${direction}.${severity}`);
 }

@@ -1,4 +1,4 @@
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import type { Formatters } from '@/lib/formatters';
 
 import type { Trip } from './trip';
@@ -8,5 +8,5 @@ export function formatTripTimes({ startedAt, endedAt }: Trip, { formatTime }: Fo
   const start = formatTime(startedAt);
   return endedAt === null
     ? start
-    : translate('trips.timeRange', { start, end: formatTime(endedAt) });
+    : formatMessage('trips.timeRange', { start, end: formatTime(endedAt) });
 }

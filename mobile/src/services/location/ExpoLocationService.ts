@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import * as Location from 'expo-location';
 import { AppState } from 'react-native';
 
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 
 import type { Permission } from '../permission';
 import type { LocationService, TrackingStatus } from './LocationService';
@@ -21,8 +21,8 @@ function buildTaskOptions(isForeground: boolean): Location.LocationTaskOptions {
   // Android refuses to start a foreground service from the background. iOS ignores the option.
   if (isForeground) {
     options.foregroundService = {
-      notificationTitle: translate('trips.trackingNotification.title'),
-      notificationBody: translate('trips.trackingNotification.body'),
+      notificationTitle: formatMessage('trips.trackingNotification.title'),
+      notificationBody: formatMessage('trips.trackingNotification.body'),
     };
   }
   return options;

@@ -6,7 +6,7 @@ import {
   type NotificationChannelInput,
 } from 'expo-notifications';
 
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 
 import type { NotificationChannel } from './NotificationService';
 
@@ -40,8 +40,8 @@ export async function createAndroidChannels(): Promise<void> {
     channels.map((channel) =>
       setNotificationChannelAsync(channel, {
         ...CHANNEL_SETTINGS[channel],
-        name: translate(`faults.channels.${channel}.name`),
-        description: translate(`faults.channels.${channel}.description`),
+        name: formatMessage(`faults.channels.${channel}.name`),
+        description: formatMessage(`faults.channels.${channel}.description`),
       }),
     ),
   );

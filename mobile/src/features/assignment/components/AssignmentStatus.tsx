@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { EmptyView, LoadingView } from '@/components/ui';
 import { describeRequestFailure } from '@/features/auth/describeRequestFailure';
 import { useAppDispatch, useAppSelector } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 
 import { assignmentCheckRequested, selectAssignment } from '../assignmentSlice';
 
@@ -13,7 +13,7 @@ export function AssignmentStatus(): ReactElement {
   const { profile, isChecking, checkFailure } = useAppSelector(selectAssignment);
 
   const retryAction = {
-    label: translate('common.retry'),
+    label: formatMessage('common.retry'),
     isLoading: isChecking,
     onPress: () => dispatch(assignmentCheckRequested()),
   };
@@ -28,12 +28,12 @@ export function AssignmentStatus(): ReactElement {
       />
     );
   }
-  if (!profile) return <LoadingView label={translate('assignment.checking')} />;
+  if (!profile) return <LoadingView label={formatMessage('assignment.checking')} />;
   return (
     <EmptyView
       icon="key-outline"
-      title={translate('assignment.noTruck.title')}
-      message={translate('assignment.noTruck.message', { fleetName: profile.fleetName })}
+      title={formatMessage('assignment.noTruck.title')}
+      message={formatMessage('assignment.noTruck.message', { fleetName: profile.fleetName })}
       action={retryAction}
     />
   );

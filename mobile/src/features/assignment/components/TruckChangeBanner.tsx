@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui';
 import { useAppDispatch, useVisibleSelector } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 
 import {
   selectAssignedTruck,
@@ -20,8 +20,8 @@ export function TruckChangeBanner(): ReactElement | null {
     <Banner
       tone="info"
       icon="swap-horizontal"
-      title={translate('assignment.changed.title')}
-      message={translate('assignment.changed.body', { unitNumber: truck.unitNumber })}
+      title={formatMessage('assignment.changed.title')}
+      message={formatMessage('assignment.changed.body', { unitNumber: truck.unitNumber })}
       onDismiss={() => dispatch(truckChangeDismissed())}
     />
   );

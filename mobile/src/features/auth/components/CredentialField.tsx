@@ -4,7 +4,7 @@ import { useController, type Control } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 
 import { TextField } from '@/components/ui';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 
 interface CredentialFieldProps extends TextInputProps {
   control: Control<LoginRequest>;
@@ -25,8 +25,8 @@ export function CredentialField({
   return (
     <TextField
       ref={ref}
-      label={translate(`auth.${name}.label`)}
-      error={error && translate(`auth.${name}.${problem}`)}
+      label={formatMessage(`auth.${name}.label`)}
+      error={error && formatMessage(`auth.${name}.${problem}`)}
       isPassword={name === 'password'}
       value={value}
       onChangeText={onChange}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui';
 import { useAppSelector } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 
 import { selectAuth } from '../authSlice';
 
@@ -18,8 +18,8 @@ export function SessionEndBanner(): ReactElement | null {
     <Banner
       tone="warning"
       icon="time"
-      title={translate(`auth.${reason}.title`)}
-      message={translate(`auth.${reason}.message`)}
+      title={formatMessage(`auth.${reason}.title`)}
+      message={formatMessage(`auth.${reason}.message`)}
     />
   );
 }

@@ -6,7 +6,7 @@ import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import { Banner, Button } from '@/components/ui';
 import { useAppDispatch, useAppSelector } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 
 import { selectAuth, signInRequested } from '../authSlice';
 import { describeRequestFailure } from '../describeRequestFailure';
@@ -63,7 +63,7 @@ export function SignInForm(): ReactElement {
         <Banner tone="danger" icon="alert-circle" {...describeRequestFailure(signInFailure)} />
       )}
       <Button
-        label={translate('auth.signIn')}
+        label={formatMessage('auth.signIn')}
         isLoading={status === 'signingIn'}
         onPress={submitForm}
       />

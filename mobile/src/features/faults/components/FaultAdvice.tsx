@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import { RADIUS, SPACING, TONE_COLORS, useTheme, type Tone } from '@/theme';
 
 const SENTENCE_SEPARATOR = /(?<=\.) /;
@@ -16,7 +16,7 @@ export function FaultAdvice({ advice, tone }: { advice: string; tone: Tone }): R
   return (
     <View accessible style={[styles.card, { backgroundColor: colors[background] }]}>
       <Text variant="label" color={foreground}>
-        {translate('faults.detail.advice')}
+        {formatMessage('faults.detail.advice')}
       </Text>
       <Text variant="heading" color={foreground}>
         {firstSentence}

@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Icon, IconButton, Text, Touchable } from '@/components/ui';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import { joinPhrases } from '@/lib/joinPhrases';
 import { RADIUS, SPACING, TONE_COLORS, useTheme } from '@/theme';
 
@@ -31,12 +31,12 @@ export function FaultAlertCard({ summary, onOpen, onDismiss }: FaultAlertCardPro
   const boxShadow = `0 8px 24px ${colors.scrim}`;
 
   const { title } = describeFault(summary.spn, summary.fmi);
-  const advice = translate(`faults.severities.${summary.severity}.summary`);
-  const severityLabel = translate(`faults.severities.${summary.severity}.label`);
+  const advice = formatMessage(`faults.severities.${summary.severity}.summary`);
+  const severityLabel = formatMessage(`faults.severities.${summary.severity}.label`);
   const announcement = joinPhrases([severityLabel, title, advice]);
   const otherCount = summary.faultCount - 1;
   const otherFaults =
-    otherCount > 0 ? translate('faults.alert.otherCount', { count: otherCount }) : null;
+    otherCount > 0 ? formatMessage('faults.alert.otherCount', { count: otherCount }) : null;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(announcement);
@@ -51,7 +51,7 @@ export function FaultAlertCard({ summary, onOpen, onDismiss }: FaultAlertCardPro
       <View style={styles.row}>
         <Touchable
           accessibilityLabel={joinPhrases([announcement, otherFaults])}
-          accessibilityHint={translate('faults.alert.hint')}
+          accessibilityHint={formatMessage('faults.alert.hint')}
           onPress={() => onOpen()}
           style={[styles.row, styles.button]}
         >
@@ -68,7 +68,7 @@ export function FaultAlertCard({ summary, onOpen, onDismiss }: FaultAlertCardPro
             )}
             <View style={styles.link}>
               <Text variant="label" weight="medium" color={textColor}>
-                {translate('faults.alert.open')}
+                {formatMessage('faults.alert.open')}
               </Text>
               <Icon name="chevron-forward" size={16} color={textColor} />
             </View>
@@ -76,7 +76,7 @@ export function FaultAlertCard({ summary, onOpen, onDismiss }: FaultAlertCardPro
         </Touchable>
         <IconButton
           icon="close"
-          label={translate('faults.alert.dismiss')}
+          label={formatMessage('faults.alert.dismiss')}
           color={textColor}
           onPress={onDismiss}
         />

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui';
 import { useVisibleSelector } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 
 import { describeFault } from '../descriptions/describeFault';
 import { selectActiveSummary } from '../faultSelectors';
@@ -19,7 +19,7 @@ export function FaultBanner(): ReactElement | null {
     <Banner
       {...SEVERITY_STYLES[summary.severity]}
       title={describeFault(summary.spn, summary.fmi).title}
-      message={translate('faults.activeCount', { count: summary.faultCount })}
+      message={formatMessage('faults.activeCount', { count: summary.faultCount })}
       onPress={() => navigation.navigate('Tabs', { screen: 'Faults' })}
     />
   );

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, Icon, Text } from '@/components/ui';
 import { selectAssignedTruck } from '@/features/assignment/assignmentSlice';
 import { useAppSelector } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import { SPACING } from '@/theme';
 
 import { describeFault } from '../descriptions/describeFault';
@@ -32,7 +32,7 @@ export function FaultDetail({ fault }: { fault: FaultEvent }): ReactElement {
       <View style={styles.stopLamp}>
         <Icon name="hand-left" size={18} color="danger" />
         <Text variant="label" color="textSecondary">
-          {translate('faults.detail.stopLamp')}
+          {formatMessage('faults.detail.stopLamp')}
         </Text>
       </View>
       <FaultFields fault={fault} />

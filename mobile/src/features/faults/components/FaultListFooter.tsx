@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { EmptyView, ErrorView, LoadingView } from '@/components/ui';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import type { Loadable } from '@/lib/loadable';
 
 interface FaultListFooterProps {
@@ -18,7 +18,7 @@ export function FaultListFooter({
 }: FaultListFooterProps): ReactElement | null {
   if (pageStatus === 'loading') return <LoadingView />;
   if (pageStatus === 'error') {
-    return <ErrorView title={translate('faults.list.errorTitle')} onRetry={onRetry} />;
+    return <ErrorView title={formatMessage('faults.list.errorTitle')} onRetry={onRetry} />;
   }
   if (!isListEmpty) return null;
 
@@ -26,8 +26,8 @@ export function FaultListFooter({
     <EmptyView
       icon="checkmark-circle-outline"
       tone="success"
-      title={translate('faults.list.emptyTitle')}
-      message={translate('faults.list.emptyMessage')}
+      title={formatMessage('faults.list.emptyTitle')}
+      message={formatMessage('faults.list.emptyMessage')}
     />
   );
 }

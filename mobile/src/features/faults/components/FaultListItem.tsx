@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon, Text, Touchable } from '@/components/ui';
 import { useDayAndTimeFormatter } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import { joinPhrases } from '@/lib/joinPhrases';
 import { RADIUS, SPACING, TONE_COLORS, useTheme } from '@/theme';
 
@@ -30,8 +30,8 @@ export const FaultListItem = memo(function FaultListItem({
   const isActive = fault.state === 'active';
 
   const { title } = describeFault(fault.spn, fault.fmi);
-  const severityLabel = translate(`faults.severities.${fault.severity}.label`);
-  const clearedLabel = isActive ? null : translate('faults.states.cleared');
+  const severityLabel = formatMessage(`faults.severities.${fault.severity}.label`);
+  const clearedLabel = isActive ? null : formatMessage('faults.states.cleared');
   const time = formatDayAndTime(fault.firstSeen);
   const code = formatFaultCode(fault);
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyValueList, SectionTitle, Text, TileRow, Touchable, ValueTile } from '@/components/ui';
 import { getMetricLabel } from '@/features/telemetry/metricLabels';
 import { useFormatters } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import { joinPhrases } from '@/lib/joinPhrases';
 import { SIZE, SPACING } from '@/theme';
 
@@ -18,7 +18,7 @@ const MIN_TILE_WIDTH = 104;
 function getTileLabel(name: MetricName): string {
   // The other short labels, such as "Oil", are ambiguous without the Dashboard's section titles.
   return name === 'coolantC'
-    ? translate('dashboard.metrics.coolantC.shortLabel')
+    ? formatMessage('dashboard.metrics.coolantC.shortLabel')
     : getMetricLabel(name);
 }
 
@@ -34,14 +34,14 @@ export function FreezeFrameReadings({ fault }: { fault: FaultEvent }): ReactElem
   const otherNames = METRIC_NAMES.filter(
     (name) => metrics[name] !== null && !tileNames.includes(name),
   );
-  const toggleLabel = translate(
+  const toggleLabel = formatMessage(
     isExpanded ? 'faults.detail.showFewerReadings' : 'faults.detail.showAllReadings',
   );
 
   return (
     <View style={styles.section}>
       <View style={styles.header}>
-        <SectionTitle title={translate('faults.detail.readings')} />
+        <SectionTitle title={formatMessage('faults.detail.readings')} />
         {otherNames.length > 0 && (
           <Touchable
             accessibilityLabel={toggleLabel}
@@ -56,7 +56,7 @@ export function FreezeFrameReadings({ fault }: { fault: FaultEvent }): ReactElem
         )}
       </View>
       {tileNames.length + otherNames.length === 0 && (
-        <Text color="textSecondary">{translate('faults.detail.noReadings')}</Text>
+        <Text color="textSecondary">{formatMessage('faults.detail.noReadings')}</Text>
       )}
       <TileRow minTileWidth={MIN_TILE_WIDTH}>
         {tileNames.map((name) => {

@@ -4,7 +4,7 @@ import { Banner } from '@/components/ui';
 import { appSettingsRequested } from '@/features/device/deviceSlice';
 import { permissionSetupOpened, selectPermissions } from '@/features/permissions/permissionsSlice';
 import { useAppDispatch, useVisibleSelector } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 
 export function NotificationsOffBanner(): ReactElement | null {
   const dispatch = useAppDispatch();
@@ -17,10 +17,10 @@ export function NotificationsOffBanner(): ReactElement | null {
     <Banner
       tone="neutral"
       icon="notifications-off-outline"
-      title={translate('faults.notificationsOff.title')}
-      message={translate('faults.notificationsOff.message')}
+      title={formatMessage('faults.notificationsOff.title')}
+      message={formatMessage('faults.notificationsOff.message')}
       action={{
-        label: translate(canPrompt ? 'faults.notificationsOff.turnOn' : 'common.settings'),
+        label: formatMessage(canPrompt ? 'faults.notificationsOff.turnOn' : 'common.settings'),
         onPress: () => dispatch(canPrompt ? permissionSetupOpened() : appSettingsRequested()),
       }}
     />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button, Text } from '@/components/ui';
 import { useAppDispatch, useAppSelector } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 
 import type { FaultEvent } from '../faultEvent';
 import { faultShareRequested, selectShareFailureId } from '../faultHistorySlice';
@@ -15,11 +15,11 @@ export function ShareFaultButton({ fault }: { fault: FaultEvent }): ReactElement
     <>
       {hasShareFailed && (
         <Text accessibilityRole="alert" color="danger">
-          {translate('faults.share.failure')}
+          {formatMessage('faults.share.failure')}
         </Text>
       )}
       <Button
-        label={translate('faults.share.button')}
+        label={formatMessage('faults.share.button')}
         icon="share-outline"
         onPress={() => dispatch(faultShareRequested(fault))}
       />

@@ -1,8 +1,8 @@
-import { i18n, translate } from '@/i18n';
+import { i18n, formatMessage } from '@/i18n';
 
 /** Names the controller at a J1939 source address in the driver's words. */
 export function describeController(sourceAddress: number): string {
   return i18n.t(`faultCodes.controllers.${sourceAddress}`, {
-    defaultValue: translate('faultCodes.otherController', { sourceAddress }),
+    defaultValue: formatMessage('faultCodes.otherController', { sourceAddress }),
   });
 }

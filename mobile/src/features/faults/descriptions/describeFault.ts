@@ -1,4 +1,4 @@
-import { i18n, translate } from '@/i18n';
+import { i18n, formatMessage } from '@/i18n';
 
 import { expandEntry } from './expandEntry';
 import type { FaultDescription } from './faultDescription';
@@ -28,7 +28,7 @@ function translateDescription(description: FaultDescription): FaultDescription {
 
 function describeFailureMode(fmi: number): string {
   return i18n.t(`faultCodes.failureModes.${fmi}`, {
-    defaultValue: translate('faultCodes.otherFailureMode'),
+    defaultValue: formatMessage('faultCodes.otherFailureMode'),
   });
 }
 
@@ -52,8 +52,8 @@ export function describeFault(spn: number, fmi: number): FaultDescription {
     spn,
     fmi,
     severity: 'warning',
-    title: translate('faultCodes.unrecognizedTitle'),
-    explanation: translate('faultCodes.unrecognizedExplanation'),
-    advice: translate('faultCodes.unrecognizedAdvice'),
+    title: formatMessage('faultCodes.unrecognizedTitle'),
+    explanation: formatMessage('faultCodes.unrecognizedExplanation'),
+    advice: formatMessage('faultCodes.unrecognizedAdvice'),
   };
 }

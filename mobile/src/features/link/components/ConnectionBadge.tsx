@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Badge, Sheet, Text, Touchable } from '@/components/ui';
 import { useFormatters, useVisibleSelector } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import { joinPhrases } from '@/lib/joinPhrases';
 import type { Tone } from '@/theme';
 
@@ -24,19 +24,21 @@ export function ConnectionBadge(): ReactElement {
 
   function formatDetail(): string | null {
     if (status === 'connected') return null;
-    if (status === 'reconnecting') return translate('link.attempt', { attempt });
-    if (lastDataAt === null) return translate('link.noData');
-    return translate('link.lastData', { time: formatTime(lastDataAt) });
+    if (status === 'reconnecting') return formatMessage('link.attempt', { attempt });
+    if (lastDataAt === null) return formatMessage('link.noData');
+    return formatMessage('link.lastData', { time: formatTime(lastDataAt) });
   }
 
-  const label = translate(`link.status.${status}`);
+  const label = formatMessage(`link.status.${status}`);
   const detail = formatDetail();
 
   return (
     <>
       <Touchable
-        accessibilityLabel={translate('link.badgeLabel', { status: joinPhrases([label, detail]) })}
-        accessibilityHint={translate('link.badgeHint')}
+        accessibilityLabel={formatMessage('link.badgeLabel', {
+          status: joinPhrases([label, detail]),
+        })}
+        accessibilityHint={formatMessage('link.badgeHint')}
         onPress={() => setIsSheetOpen(true)}
         style={styles.button}
       >
@@ -49,7 +51,7 @@ export function ConnectionBadge(): ReactElement {
       </Touchable>
       <Sheet
         isVisible={isSheetOpen}
-        title={translate('link.sheet.title')}
+        title={formatMessage('link.sheet.title')}
         onClose={() => setIsSheetOpen(false)}
       >
         <ConnectionDetails />

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, KeyValueList, Text } from '@/components/ui';
 import { selectAssignedTruck } from '@/features/assignment/assignmentSlice';
 import { useAppDispatch, useAppSelector, useFormatters, useVisibleSelector } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import { SPACING } from '@/theme';
 
 import { selectBluetoothProblem, selectLinkDiagnosis } from '../linkSelectors';
@@ -23,8 +23,8 @@ export function ConnectionDetails(): ReactElement {
   const bluetoothAction = useBluetoothAction(bluetoothProblem);
 
   function formatLastData(): string {
-    if (status === 'connected') return translate('link.sheet.justNow');
-    return lastDataAt === null ? translate('link.noData') : formatDayAndTime(lastDataAt);
+    if (status === 'connected') return formatMessage('link.sheet.justNow');
+    return lastDataAt === null ? formatMessage('link.noData') : formatDayAndTime(lastDataAt);
   }
 
   return (
@@ -35,15 +35,18 @@ export function ConnectionDetails(): ReactElement {
       </View>
       <KeyValueList
         rows={[
-          { label: translate('link.sheet.status'), value: translate(`link.status.${status}`) },
-          { label: translate('link.sheet.gateway'), value: truck?.gatewayId ?? '' },
-          { label: translate('link.sheet.lastData'), value: formatLastData() },
+          {
+            label: formatMessage('link.sheet.status'),
+            value: formatMessage(`link.status.${status}`),
+          },
+          { label: formatMessage('link.sheet.gateway'), value: truck?.gatewayId ?? '' },
+          { label: formatMessage('link.sheet.lastData'), value: formatLastData() },
         ]}
       />
       {bluetoothAction && <Button {...bluetoothAction} />}
       {status !== 'connected' && !bluetoothProblem && (
         <Button
-          label={translate('common.retry')}
+          label={formatMessage('common.retry')}
           isLoading={isConnecting}
           onPress={() => dispatch(linkRetryRequested())}
         />

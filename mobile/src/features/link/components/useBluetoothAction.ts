@@ -1,7 +1,7 @@
 import { appSettingsRequested } from '@/features/device/deviceSlice';
 import { permissionSetupOpened } from '@/features/permissions/permissionsSlice';
 import { useAppDispatch } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 
 import type { BluetoothProblem } from '../linkSelectors';
 import { bluetoothSettingsRequested } from '../linkSlice';
@@ -20,5 +20,5 @@ export function useBluetoothAction(
   if (problem === null || problem === 'unsupported') return undefined;
 
   const { labelKey, createAction } = ACTIONS[problem];
-  return { label: translate(labelKey), onPress: () => dispatch(createAction()) };
+  return { label: formatMessage(labelKey), onPress: () => dispatch(createAction()) };
 }

@@ -4,7 +4,7 @@ import { useStore } from 'react-redux';
 
 import type { RootState } from '@/app/rootReducer';
 import { selectIsForeground } from '@/features/device/deviceSlice';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 
 import { selectConnectionStatus } from '../linkSlice';
 
@@ -21,7 +21,7 @@ export function useStatusAnnouncements(): void {
 
       announcedStatus = status;
       AccessibilityInfo.announceForAccessibility(
-        translate('link.badgeLabel', { status: translate(`link.status.${status}`) }),
+        formatMessage('link.badgeLabel', { status: formatMessage(`link.status.${status}`) }),
       );
     });
   }, [store]);

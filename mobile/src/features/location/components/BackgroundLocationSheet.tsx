@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { Button, Sheet, Text } from '@/components/ui';
 import { useAppDispatch, useAppSelector } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 
 import { explanationAnswered, selectIsExplanationVisible } from '../locationSlice';
 
@@ -20,19 +20,19 @@ export function BackgroundLocationSheet(): ReactElement {
   return (
     <Sheet
       isVisible={isVisible}
-      title={translate('trips.backgroundLocation.title')}
+      title={formatMessage('trips.backgroundLocation.title')}
       onClose={declineRequest}
     >
-      <Text color="textSecondary">{translate('trips.backgroundLocation.purpose')}</Text>
-      <Text color="textSecondary">{translate('trips.backgroundLocation.limit')}</Text>
-      <Text weight="medium">{translate(`trips.backgroundLocation.${stepKey}`)}</Text>
+      <Text color="textSecondary">{formatMessage('trips.backgroundLocation.purpose')}</Text>
+      <Text color="textSecondary">{formatMessage('trips.backgroundLocation.limit')}</Text>
+      <Text weight="medium">{formatMessage(`trips.backgroundLocation.${stepKey}`)}</Text>
       <Button
-        label={translate('trips.backgroundLocation.accept')}
+        label={formatMessage('trips.backgroundLocation.accept')}
         onPress={() => dispatch(explanationAnswered({ isAccepted: true }))}
       />
       <Button
         variant="link"
-        label={translate('trips.backgroundLocation.decline')}
+        label={formatMessage('trips.backgroundLocation.decline')}
         onPress={declineRequest}
       />
     </Sheet>

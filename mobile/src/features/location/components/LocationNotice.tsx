@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui';
 import { appSettingsRequested } from '@/features/device/deviceSlice';
 import { useAppDispatch } from '@/hooks';
-import { translate, type MessageKey } from '@/i18n';
+import { formatMessage, type MessageKey } from '@/i18n';
 import { SPACING } from '@/theme';
 
 import type { LocationProblem } from '../locationProblem';
@@ -24,18 +24,21 @@ export function LocationNotice({ problem }: { problem: LocationProblem }): React
   const action =
     problem === 'unasked'
       ? {
-          label: translate('trips.map.allow'),
+          label: formatMessage('trips.map.allow'),
           onPress: () => dispatch(locationPermissionRequested()),
         }
-      : { label: translate('common.settings'), onPress: () => dispatch(appSettingsRequested()) };
+      : {
+          label: formatMessage('common.settings'),
+          onPress: () => dispatch(appSettingsRequested()),
+        };
 
   return (
     <View style={styles.notice}>
       <Banner
         tone="warning"
         icon="location-outline"
-        title={translate(title)}
-        message={hint && translate(hint)}
+        title={formatMessage(title)}
+        message={hint && formatMessage(hint)}
         action={action}
       />
     </View>

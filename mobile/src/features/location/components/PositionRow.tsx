@@ -6,7 +6,7 @@ import { Button, Text } from '@/components/ui';
 import { isStale } from '@/features/telemetry/samples';
 import { selectIsTripActive } from '@/features/trips/tripsSlice';
 import { useAppDispatch, useDayAndTimeFormatter, useFormatters, useVisibleSelector } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import { SPACING } from '@/theme';
 
 import { selectLocationProblem } from '../locationProblem';
@@ -39,10 +39,10 @@ export function PositionRow(): ReactElement {
     <View style={styles.row}>
       <View accessible style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <Text variant="caption" color="textSecondary">
-          {translate(isCurrent ? 'trips.position.current' : 'trips.position.lastKnown')}
+          {formatMessage(isCurrent ? 'trips.position.current' : 'trips.position.lastKnown')}
         </Text>
         <Text selectable isTabular weight="medium">
-          {position ? formatCoordinates(position) : translate('trips.position.none')}
+          {position ? formatCoordinates(position) : formatMessage('trips.position.none')}
         </Text>
         {position && !isCurrent && (
           <Text variant="caption" color="textSecondary">
@@ -53,14 +53,14 @@ export function PositionRow(): ReactElement {
       <Button
         variant="secondary"
         icon="navigate-outline"
-        label={translate('trips.position.openInMaps')}
+        label={formatMessage('trips.position.openInMaps')}
         isDisabled={!position || problem === 'denied'}
         onPress={() => dispatch(openInMapsRequested())}
         style={styles.button}
       />
       {hasOpenFailed && (
         <Text accessibilityRole="alert" variant="label" color="danger" style={styles.error}>
-          {translate('trips.position.openFailed')}
+          {formatMessage('trips.position.openFailed')}
         </Text>
       )}
     </View>

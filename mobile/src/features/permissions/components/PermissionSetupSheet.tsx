@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Icon, Sheet, Text, type IconName } from '@/components/ui';
 import { useAppDispatch, useAppSelector } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import { RADIUS, SPACING, useTheme } from '@/theme';
 
 import {
@@ -34,9 +34,9 @@ function PermissionList(): ReactElement {
             <Icon name={PERMISSION_ICONS[name]} color="primary" />
           </View>
           <View style={styles.texts}>
-            <Text weight="medium">{translate(`permissions.${name}.title`)}</Text>
+            <Text weight="medium">{formatMessage(`permissions.${name}.title`)}</Text>
             <Text variant="label" color="textSecondary">
-              {translate(`permissions.${name}.purpose`)}
+              {formatMessage(`permissions.${name}.purpose`)}
             </Text>
           </View>
         </View>
@@ -53,13 +53,13 @@ export function PermissionSetupSheet(): ReactElement {
   return (
     <Sheet
       isVisible={step !== 'closed'}
-      title={translate('permissions.title')}
+      title={formatMessage('permissions.title')}
       onClose={() => dispatch(permissionSetupClosed())}
     >
-      <Text color="textSecondary">{translate('permissions.introduction')}</Text>
+      <Text color="textSecondary">{formatMessage('permissions.introduction')}</Text>
       <PermissionList />
       <Button
-        label={translate('permissions.continue')}
+        label={formatMessage('permissions.continue')}
         isLoading={step === 'asking'}
         onPress={() => dispatch(permissionSetupAccepted())}
       />

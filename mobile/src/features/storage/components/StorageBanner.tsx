@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui';
 import { useVisibleSelector } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 
 import { selectWriteFailure } from '../storageSlice';
 
@@ -15,8 +15,8 @@ export function StorageBanner(): ReactElement | null {
       isFullWidth
       tone="danger"
       icon="save-outline"
-      title={translate(`sync.storage.${failure}.title`)}
-      message={translate(`sync.storage.${failure}.message`)}
+      title={formatMessage(`sync.storage.${failure}.title`)}
+      message={formatMessage(`sync.storage.${failure}.message`)}
     />
   );
 }

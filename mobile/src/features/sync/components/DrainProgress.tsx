@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card, LevelBar, Text } from '@/components/ui';
 import { useFormatters } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import { SPACING } from '@/theme';
 
 interface DrainProgressProps {
@@ -14,8 +14,8 @@ interface DrainProgressProps {
 export function DrainProgress({ drainedCount, pendingCount }: DrainProgressProps): ReactElement {
   const { formatInteger } = useFormatters();
   const totalCount = drainedCount + pendingCount;
-  const title = translate('sync.progress.title');
-  const message = translate('sync.progress.message', {
+  const title = formatMessage('sync.progress.title');
+  const message = formatMessage('sync.progress.message', {
     sentCount: formatInteger(drainedCount),
     totalCount: formatInteger(totalCount),
   });

@@ -4,7 +4,7 @@ import { Button, Sheet } from '@/components/ui';
 import { selectIsSigningOut, signOutRequested } from '@/features/auth/authSlice';
 import { selectActiveTrip } from '@/features/trips/tripsSlice';
 import { useAppDispatch, useVisibleSelector } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 
 import { selectUnsyncedCount } from '../syncSlice';
 import { SignOutConfirmation } from './SignOutConfirmation';
@@ -34,13 +34,17 @@ export function SignOutButton(): ReactElement {
   return (
     <>
       <Button
-        label={translate('sync.signOut.button')}
+        label={formatMessage('sync.signOut.button')}
         variant="link"
         icon="log-out-outline"
         isLoading={isSigningOut}
         onPress={handlePress}
       />
-      <Sheet isVisible={isConfirming} title={translate('sync.signOut.title')} onClose={closeSheet}>
+      <Sheet
+        isVisible={isConfirming}
+        title={formatMessage('sync.signOut.title')}
+        onClose={closeSheet}
+      >
         <SignOutConfirmation
           hasActiveTrip={hasActiveTrip}
           onConfirm={signOut}

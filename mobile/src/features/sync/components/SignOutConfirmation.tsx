@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Banner, Button } from '@/components/ui';
 import { useFormatters, useVisibleSelector } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 
 import { selectSyncCondition } from '../syncCondition';
 import { selectUnsyncedCount } from '../syncSlice';
@@ -32,11 +32,11 @@ export function SignOutConfirmation({
         <Banner
           tone="warning"
           icon="warning-outline"
-          title={translate('sync.signOut.unsyncedTitle', {
+          title={formatMessage('sync.signOut.unsyncedTitle', {
             count: unsyncedCount,
             formattedCount: formatInteger(unsyncedCount),
           })}
-          message={translate('sync.signOut.unsyncedMessage')}
+          message={formatMessage('sync.signOut.unsyncedMessage')}
         />
       )}
       {condition !== 'pending' && <SyncSummary isTitleOnly />}
@@ -44,17 +44,17 @@ export function SignOutConfirmation({
         <Banner
           tone="info"
           icon="flag-outline"
-          title={translate('sync.signOut.tripTitle')}
-          message={translate('sync.signOut.tripMessage')}
+          title={formatMessage('sync.signOut.tripTitle')}
+          message={formatMessage('sync.signOut.tripMessage')}
         />
       )}
-      {hasUnsyncedItems && <SyncButton label={translate('sync.signOut.syncFirst')} />}
+      {hasUnsyncedItems && <SyncButton label={formatMessage('sync.signOut.syncFirst')} />}
       <Button
-        label={translate(hasUnsyncedItems ? 'sync.signOut.confirm' : 'sync.signOut.button')}
+        label={formatMessage(hasUnsyncedItems ? 'sync.signOut.confirm' : 'sync.signOut.button')}
         variant="danger"
         onPress={onConfirm}
       />
-      <Button label={translate('common.cancel')} variant="link" onPress={onCancel} />
+      <Button label={formatMessage('common.cancel')} variant="link" onPress={onCancel} />
     </>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { KeyValueList, SectionTitle, type KeyValueRow } from '@/components/ui';
 import { useDayAndTimeFormatter, useFormatters, useVisibleSelector } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 
 import { selectSync } from '../syncSlice';
 import { SyncButton } from './SyncButton';
@@ -14,26 +14,27 @@ export function SyncSection(): ReactElement {
   const formatDayAndTime = useDayAndTimeFormatter();
 
   const rows: KeyValueRow[] = [
-    { label: translate('sync.pendingItems'), value: formatInteger(pendingCount) },
+    { label: formatMessage('sync.pendingItems'), value: formatInteger(pendingCount) },
   ];
   if (failedCount > 0) {
     rows.push({
-      label: translate('sync.failedItems'),
+      label: formatMessage('sync.failedItems'),
       value: formatInteger(failedCount),
       valueColor: 'danger',
     });
   }
   rows.push({
-    label: translate('sync.lastSync'),
-    value: lastSyncAtMs === null ? translate('sync.neverSynced') : formatDayAndTime(lastSyncAtMs),
+    label: formatMessage('sync.lastSync'),
+    value:
+      lastSyncAtMs === null ? formatMessage('sync.neverSynced') : formatDayAndTime(lastSyncAtMs),
   });
 
   return (
     <>
-      <SectionTitle title={translate('sync.title')} />
+      <SectionTitle title={formatMessage('sync.title')} />
       <SyncSummary />
       <KeyValueList rows={rows} />
-      <SyncButton label={translate('sync.syncNow')} />
+      <SyncButton label={formatMessage('sync.syncNow')} />
     </>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Banner, type IconName } from '@/components/ui';
 import { useVisibleSelector } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import type { Tone } from '@/theme';
 
 import { selectSyncCondition, type SyncCondition } from '../syncCondition';
@@ -37,8 +37,8 @@ export function SyncSummary({ isTitleOnly = false }: { isTitleOnly?: boolean }):
   return (
     <Banner
       {...getAppearance(condition)}
-      title={translate(`sync.status.${condition}.title`)}
-      message={isTitleOnly ? undefined : translate(`sync.status.${condition}.message`)}
+      title={formatMessage(`sync.status.${condition}.title`)}
+      message={isTitleOnly ? undefined : formatMessage(`sync.status.${condition}.message`)}
     />
   );
 }

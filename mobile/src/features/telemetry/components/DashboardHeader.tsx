@@ -5,7 +5,7 @@ import { Text } from '@/components/ui';
 import { selectAssignedTruck } from '@/features/assignment/assignmentSlice';
 import { ConnectionBadge } from '@/features/link/components/ConnectionBadge';
 import { useIsLandscapePhone, useVisibleSelector } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import { SPACING } from '@/theme';
 
 import { getGaugeSizes } from '../gaugeSizes';
@@ -20,7 +20,7 @@ function TruckHeading(): ReactElement | null {
   const truck = useVisibleSelector(selectAssignedTruck);
   if (!truck) return null;
 
-  const title = translate('common.unitNumber', { unitNumber: truck.unitNumber });
+  const title = formatMessage('common.unitNumber', { unitNumber: truck.unitNumber });
   const titleWidth = title.length * TITLE_CHARACTER_WIDTH * fontScale;
   return (
     <View style={styles.heading}>

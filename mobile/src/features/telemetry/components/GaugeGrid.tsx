@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { TileRow } from '@/components/ui';
 import { useIsLandscapePhone } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import { SPACING } from '@/theme';
 
 import { getGaugeSizes } from '../gaugeSizes';
@@ -21,14 +21,14 @@ export function GaugeGrid(): ReactElement {
   const levels = <GaugeSection metrics={['fuelPct', 'defPct', 'engineLoadPct']} size={gridSize} />;
   const temperatures = (
     <GaugeSection
-      title={translate('dashboard.temperatures')}
+      title={formatMessage('dashboard.temperatures')}
       metrics={['coolantC', 'oilTempC', 'intakeC']}
       size={gridSize}
     />
   );
   const pressures = (
     <GaugeSection
-      title={translate('dashboard.pressures')}
+      title={formatMessage('dashboard.pressures')}
       metrics={['oilKpa', 'boostKpa', 'airBrakeKpa']}
       size={gridSize}
     />

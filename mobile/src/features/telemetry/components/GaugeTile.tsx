@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { ValueTile, type TileSize } from '@/components/ui';
 import { useAppDispatch, useFormatters, useVisibleSelector } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 
 import { describeGauge } from '../describeGauge';
 import { metricHistoryOpened } from '../metricHistorySlice';
@@ -24,10 +24,10 @@ export function GaugeTile({ metric, size }: GaugeTileProps): ReactElement {
   return (
     <ValueTile
       {...describeGauge(metric, gauge, formatters)}
-      label={translate(`dashboard.metrics.${metric}.shortLabel`)}
+      label={formatMessage(`dashboard.metrics.${metric}.shortLabel`)}
       size={size}
       levelPct={METRICS_WITH_LEVEL_BAR.includes(metric) ? (gauge?.sample.value ?? 0) : undefined}
-      accessibilityHint={translate('dashboard.history.hint')}
+      accessibilityHint={formatMessage('dashboard.history.hint')}
       onPress={() => dispatch(metricHistoryOpened(metric))}
     />
   );

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { LineChart, Text } from '@/components/ui';
 import { useFormatters } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 
 import { getMetricLabel } from '../metricLabels';
 import type { MetricSeries } from '../metricSeriesRepository';
@@ -31,7 +31,7 @@ interface MetricChartProps {
 export function MetricChart({ series, height = 112 }: MetricChartProps): ReactElement {
   const { convertMetric, formatInteger, formatMetric, formatTime } = useFormatters();
   const { metric, extremes } = series;
-  if (!extremes) return <Text color="textSecondary">{translate('dashboard.chart.empty')}</Text>;
+  if (!extremes) return <Text color="textSecondary">{formatMessage('dashboard.chart.empty')}</Text>;
 
   const axisValues = [extremes.lowest, extremes.highest, ...(AXIS_VALUES[metric] ?? [])];
   const start = formatTime(series.fromMs);
@@ -44,7 +44,7 @@ export function MetricChart({ series, height = 112 }: MetricChartProps): ReactEl
       startLabel={start}
       endLabel={end}
       height={height}
-      accessibilityLabel={translate('dashboard.chart.summary', {
+      accessibilityLabel={formatMessage('dashboard.chart.summary', {
         label: getMetricLabel(metric),
         start,
         end,

@@ -9,7 +9,7 @@ import {
   ValueTile,
 } from '@/components/ui';
 import { useFormatters } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import type { Loadable } from '@/lib/loadable';
 
 import type { MetricSeries } from '../metricSeriesRepository';
@@ -24,15 +24,15 @@ export function MetricHistory({ series, onRetry }: MetricHistoryProps): ReactEle
   const { formatMetric } = useFormatters();
   if (series.status === 'loading') return <LoadingView />;
   if (series.status === 'error')
-    return <ErrorView title={translate('dashboard.history.error')} onRetry={onRetry} />;
+    return <ErrorView title={formatMessage('dashboard.history.error')} onRetry={onRetry} />;
 
   const { metric, extremes } = series.data;
   if (!extremes) {
     return (
       <EmptyView
         icon="analytics-outline"
-        title={translate('dashboard.history.emptyTitle')}
-        message={translate('dashboard.history.emptyMessage')}
+        title={formatMessage('dashboard.history.emptyTitle')}
+        message={formatMessage('dashboard.history.emptyMessage')}
       />
     );
   }
@@ -41,16 +41,16 @@ export function MetricHistory({ series, onRetry }: MetricHistoryProps): ReactEle
   const highest = formatMetric(metric, extremes.highest);
   return (
     <>
-      <SectionTitle title={translate('dashboard.history.title')} />
+      <SectionTitle title={formatMessage('dashboard.history.title')} />
       <MetricChart series={series.data} height={160} />
       <TileRow minTileWidth={132}>
         <ValueTile
-          label={translate('dashboard.history.lowest')}
+          label={formatMessage('dashboard.history.lowest')}
           value={lowest.value}
           unit={lowest.unit}
         />
         <ValueTile
-          label={translate('dashboard.history.highest')}
+          label={formatMessage('dashboard.history.highest')}
           value={highest.value}
           unit={highest.unit}
         />

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui';
 import { selectBluetoothProblem } from '@/features/link/linkSelectors';
 import { useVisibleSelector } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 
 import { selectHasGauges } from '../telemetrySlice';
 
@@ -17,8 +17,8 @@ export function NoReadingsBanner(): ReactElement | null {
     <Banner
       tone="info"
       icon="key-outline"
-      title={translate('dashboard.waiting.title')}
-      message={translate('dashboard.waiting.message')}
+      title={formatMessage('dashboard.waiting.title')}
+      message={formatMessage('dashboard.waiting.message')}
     />
   );
 }

@@ -5,7 +5,7 @@ import { LocationNotice } from '@/features/location/components/LocationNotice';
 import { selectLocationProblem } from '@/features/location/locationProblem';
 import { selectTruckPosition } from '@/features/location/locationSlice';
 import { useVisibleSelector } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 
 import { selectIsTripActive, selectRoute } from '../tripsSlice';
 import { MapFrame } from './MapFrame';
@@ -22,7 +22,7 @@ export function LiveMap(): ReactElement {
       isLive
       route={route}
       endPosition={position}
-      emptyText={translate(problem ? 'trips.map.odometerOnly' : waitingKey)}
+      emptyText={formatMessage(problem ? 'trips.map.odometerOnly' : waitingKey)}
       notice={problem && <LocationNotice problem={problem} />}
       style={styles.frame}
     />

@@ -12,7 +12,7 @@ import MapView, {
 import { appConfig } from '@/app/appConfig';
 import { Button } from '@/components/ui';
 import { useIsMotionReduced } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import type { Position } from '@/lib/position';
 import { SPACING, useTheme } from '@/theme';
 
@@ -79,7 +79,7 @@ function TiledMap(props: RouteMapProps): ReactElement {
       <MapView
         ref={mapRef}
         {...providerProps}
-        accessibilityLabel={translate('trips.map.label')}
+        accessibilityLabel={formatMessage('trips.map.label')}
         initialRegion={initialRegion}
         userInterfaceStyle={isDark ? 'dark' : 'light'}
         moveOnMarkerPress={false}
@@ -105,20 +105,20 @@ function TiledMap(props: RouteMapProps): ReactElement {
             <Marker
               coordinate={coordinates[0]}
               pinColor={colors.success}
-              title={translate('trips.map.start')}
+              title={formatMessage('trips.map.start')}
             />
           </>
         )}
         <Marker
           coordinate={end}
           pinColor={colors.primary}
-          title={translate(isLive ? 'trips.map.truck' : 'trips.map.end')}
+          title={formatMessage(isLive ? 'trips.map.truck' : 'trips.map.end')}
         />
       </MapView>
       {!isLoaded && <SvgRouteMap {...props} />}
       {hasPanned && (
         <Button
-          label={translate('trips.map.recenter')}
+          label={formatMessage('trips.map.recenter')}
           icon="locate"
           onPress={() => setHasPanned(false)}
           style={styles.recenter}

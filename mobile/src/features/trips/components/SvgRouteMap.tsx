@@ -4,7 +4,7 @@ import Svg, { Circle, Line, Path, Polyline } from 'react-native-svg';
 
 import { Icon, Text } from '@/components/ui';
 import { useFormatters } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import { roundTo } from '@/lib/roundTo';
 import { SPACING, useTheme } from '@/theme';
 
@@ -105,7 +105,7 @@ function RouteDrawing({
       <View style={styles.compass}>
         <Icon name="caret-up" size={12} color="textSecondary" />
         <Text variant="caption" weight="medium" color="textSecondary">
-          {translate('trips.map.north')}
+          {formatMessage('trips.map.north')}
         </Text>
       </View>
       <View style={styles.scale}>
@@ -127,7 +127,7 @@ export function SvgRouteMap(props: RouteMapProps): ReactElement {
     <View
       accessible
       accessibilityRole="image"
-      accessibilityLabel={translate('trips.map.label')}
+      accessibilityLabel={formatMessage('trips.map.label')}
       onLayout={({ nativeEvent: { layout } }) =>
         setSize({ width: layout.width, height: layout.height })
       }

@@ -2,7 +2,7 @@ import { useRef, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui';
 import { useAppDispatch, useVisibleSelector } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 
 import { selectIsTripActive, tripEndRequested, tripStartRequested } from '../tripsSlice';
 
@@ -23,7 +23,7 @@ export function TripButton(): ReactElement {
   return (
     <Button
       isMainAction
-      label={translate(isTripActive ? 'trips.end' : 'trips.start')}
+      label={formatMessage(isTripActive ? 'trips.end' : 'trips.start')}
       variant={isTripActive ? 'danger' : 'primary'}
       onPress={toggleTrip}
     />

@@ -3,7 +3,7 @@ import { SectionList, StyleSheet } from 'react-native';
 
 import { ErrorView, LoadingView } from '@/components/ui';
 import { useAppDispatch, useAppSelector } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import { SPACING } from '@/theme';
 
 import { selectTripPageStatus, tripPageRequested, type TripHistory } from '../tripHistorySlice';
@@ -43,7 +43,7 @@ export function TripList({ history, onPressTrip }: TripListProps): ReactElement 
           {pageStatus === 'loading' && <LoadingView />}
           {pageStatus === 'error' && (
             <ErrorView
-              title={translate('trips.history.pageError')}
+              title={formatMessage('trips.history.pageError')}
               onRetry={() => dispatch(tripPageRequested())}
             />
           )}

@@ -5,7 +5,7 @@ import { Card, KeyValueList, Text } from '@/components/ui';
 import { FaultListItem } from '@/features/faults/components/FaultListItem';
 import { MetricChart } from '@/features/telemetry/components/MetricChart';
 import { useFormatters } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import { SPACING } from '@/theme';
 
 import { formatTripTimes } from '../formatTripTimes';
@@ -30,37 +30,39 @@ export function TripReport({ detail, onPressFault }: TripReportProps): ReactElem
         isLive={false}
         route={route}
         endPosition={route.at(-1) ?? null}
-        emptyText={translate('trips.map.noRoute')}
+        emptyText={formatMessage('trips.map.noRoute')}
         style={route.length > 0 && styles.map}
       />
       <TripTiles
         trip={trip}
-        distanceCaption={translate(`trips.distanceSource.${trip.distanceSource ?? 'none'}`)}
+        distanceCaption={formatMessage(`trips.distanceSource.${trip.distanceSource ?? 'none'}`)}
         durationCaption={formatTripTimes(trip, formatters)}
       />
       <Card style={styles.chart}>
         <Text variant="label" color="textSecondary">
-          {translate('trips.detail.speedChart', { unit: topSpeed.unit })}
+          {formatMessage('trips.detail.speedChart', { unit: topSpeed.unit })}
         </Text>
         <MetricChart series={speedSeries} height={80} />
       </Card>
       <KeyValueList
         rows={[
-          { label: translate('trips.detail.moving'), value: formatDuration(trip.movingSec) },
-          { label: translate('trips.detail.idling'), value: formatDuration(trip.idlingSec) },
-          { label: translate('trips.detail.topSpeed'), value: topSpeed.text },
+          { label: formatMessage('trips.detail.moving'), value: formatDuration(trip.movingSec) },
+          { label: formatMessage('trips.detail.idling'), value: formatDuration(trip.idlingSec) },
+          { label: formatMessage('trips.detail.topSpeed'), value: topSpeed.text },
           {
-            label: translate('trips.detail.startOdometer'),
+            label: formatMessage('trips.detail.startOdometer'),
             value: formatDistance(trip.startOdometerKm).text,
           },
           {
-            label: translate('trips.detail.endOdometer'),
+            label: formatMessage('trips.detail.endOdometer'),
             value: formatDistance(trip.endOdometerKm).text,
           },
           {
-            label: translate('trips.detail.faults'),
+            label: formatMessage('trips.detail.faults'),
             value:
-              faults.length > 0 ? formatInteger(faults.length) : translate('trips.detail.noFaults'),
+              faults.length > 0
+                ? formatInteger(faults.length)
+                : formatMessage('trips.detail.noFaults'),
           },
         ]}
       />

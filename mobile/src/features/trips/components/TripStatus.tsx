@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card, Text } from '@/components/ui';
 import { useFormatters, useVisibleSelector } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import { SPACING } from '@/theme';
 
 import type { Trip } from '../trip';
@@ -16,8 +16,10 @@ function LiveTotals({ trip }: { trip: Trip }): ReactElement {
   return (
     <TripTiles
       trip={trip}
-      distanceCaption={translate('trips.startedAt', { time: startTime })}
-      durationCaption={translate('trips.movingTime', { duration: formatDuration(trip.movingSec) })}
+      distanceCaption={formatMessage('trips.startedAt', { time: startTime })}
+      durationCaption={formatMessage('trips.movingTime', {
+        duration: formatDuration(trip.movingSec),
+      })}
     />
   );
 }
@@ -29,9 +31,9 @@ export function TripStatus(): ReactElement {
 
   return (
     <Card style={styles.card}>
-      <Text variant="heading">{translate('trips.noActiveTrip')}</Text>
+      <Text variant="heading">{formatMessage('trips.noActiveTrip')}</Text>
       <Text variant="label" color="textSecondary">
-        {translate('trips.autoStartHint')}
+        {formatMessage('trips.autoStartHint')}
       </Text>
     </Card>
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { TileRow, ValueTile } from '@/components/ui';
 import { useColumnWidth, useFormatters } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import { joinPhrases } from '@/lib/joinPhrases';
 
 import type { Trip } from '../trip';
@@ -25,7 +25,7 @@ export function TripTiles({
   const isLarge = useColumnWidth() >= LARGE_TILES_MIN_COLUMN_WIDTH;
   const size = isLarge ? 'large' : 'regular';
   const distance = formatDistance(trip.distanceKm);
-  const distanceLabel = translate('trips.distance');
+  const distanceLabel = formatMessage('trips.distance');
 
   return (
     <TileRow minTileWidth={isLarge ? 160 : 120}>
@@ -39,7 +39,7 @@ export function TripTiles({
       />
       <ValueTile
         size={size}
-        label={translate('trips.duration')}
+        label={formatMessage('trips.duration')}
         value={formatDuration(trip.durationSec)}
         caption={durationCaption}
       />

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Text } from '@/components/ui';
 import { useFormatters } from '@/hooks';
-import { translate } from '@/i18n';
+import { formatMessage } from '@/i18n';
 import { joinPhrases } from '@/lib/joinPhrases';
 import { SPACING } from '@/theme';
 
@@ -13,9 +13,12 @@ import { DayBars } from './DayBars';
 export function WeekSummary({ days }: { days: TripDay[] }): ReactElement {
   const { formatDistance, formatDuration } = useFormatters();
   const { tripCount, distanceKm, durationSec } = sumTrips(days.flatMap((day) => day.trips));
-  const title = translate('trips.history.lastSevenDays');
+  const title = formatMessage('trips.history.lastSevenDays');
   const distance = formatDistance(distanceKm);
-  const details = [translate('trips.tripCount', { count: tripCount }), formatDuration(durationSec)];
+  const details = [
+    formatMessage('trips.tripCount', { count: tripCount }),
+    formatDuration(durationSec),
+  ];
 
   return (
     <Card accessible accessibilityLabel={joinPhrases([title, distance.spokenText, ...details])}>
