@@ -54,7 +54,7 @@ export function LineChart({
       </View>
       <View style={styles.plot} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
         <Svg width="100%" height={height}>
-          <G transform={`formatMessage(${STROKE_WIDTH} ${PLOT_INSET})`}>
+          <G transform={`translate(${STROKE_WIDTH} ${PLOT_INSET})`}>
             {[0, plotHeight / 2, plotHeight].map((y) => (
               <Line key={y} x1={0} x2={plotWidth} y1={y} y2={y} stroke={colors.border} />
             ))}
