@@ -1,3 +1,5 @@
+import * as timers from 'node:timers/promises';
+
 import type { Action } from '@reduxjs/toolkit';
 import { install, type Clock } from '@sinonjs/fake-timers';
 
@@ -12,6 +14,9 @@ import type { HttpConfig } from '@/services/api/httpClient';
 import { createNodeServices, type NodeServices } from '../node/createNodeServices';
 import { RequestTracker } from '../node/RequestTracker';
 import type { RecordedEvent } from './recording';
+
+// Read at load time, before the simulated clock replaces it.
+const { setTimeout: setRealTimeout } = timers;
 
 /** Exceeds every deadline of the link, trip and fault rules. */
 const MAX_TICKED_GAP_MS = 6 * HOUR_MS;
@@ -61,6 +66,11 @@ export class ReplayApp {
       this.runtime = this.startRuntime();
     }
     await this.requests.waitUntilIdle();
+  }
+
+  /** The simulated clock does not advance meanwhile. */
+  async waitRealTime(durationMs: number): Promise<void> {
+    await setRealTimeout(durationMs);
   }
 
   stop(): void {

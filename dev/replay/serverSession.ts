@@ -1,22 +1,23 @@
-import * as timers from 'node:timers/promises';
-
 import type { LoginRequest } from '@cabsight/contract';
 
-import { selectAssignment } from '@/features/assignment/assignmentSlice';
+import { assignmentCheckRequested, selectAssignment } from '@/features/assignment/assignmentSlice';
 import { selectAuth, selectAuthStatus, signInRequested } from '@/features/auth/authSlice';
+import type { FailureReason } from '@/features/sync/backoff';
 import { selectPendingCount, selectSync, syncRequested } from '@/features/sync/syncSlice';
 import { SECOND_MS } from '@/lib/time';
-import type { ApiErrorKind } from '@/services/api/ApiError';
+import type { RequestFailure } from '@/services/api/ApiError';
 
 import { CommandError } from '../node/runCommand';
 import type { ReplayApp } from './ReplayApp';
 
-// Read at load time, before the simulated clock replaces it.
-const { setTimeout: waitRealTime } = timers;
+const FIRST_RETRY_DELAY_MS = 250;
+const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
 
-const RETRY_DELAYS_SEC = [0, 0.25, 0.5, 1, 2, 4, 8, 16, 32];
+/** Bounded, so that a mistyped `--api-url` fails within 10 s. */
+const MAX_SIGN_IN_ATTEMPTS = 6;
+const RETRIED_SIGN_IN_FAILURES: FailureReason[] = ['network', 'server'];
 
-const FAILURE_REASONS: Record<ApiErrorKind, string> = {
+const FAILURE_REASONS: Record<FailureReason, string> = {
   network: 'the server is unreachable, or its certificate is not trusted',
   timeout: 'the request timed out',
   unauthorized: 'invalid credentials',
@@ -24,18 +25,41 @@ const FAILURE_REASONS: Record<ApiErrorKind, string> = {
   refused: 'the server refused the request',
   server: 'the server reported an internal error',
   unexpectedResponse: 'the response is not from a Cabsight server',
+  offline: 'the phone is offline',
+  storage: 'SQLite failed',
 };
+
+function getRetryDelayMs(failureCount: number): number {
+  return Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
+}
+
+/** Signs in and reads the profile, or only reads the profile if the app is already signed in. */
+async function attemptSignIn(
+  app: ReplayApp,
+  credentials: LoginRequest,
+): Promise<RequestFailure | null> {
+  const isSignedIn = app.selectState(selectAuthStatus) === 'signedIn';
+  await app.dispatch(isSignedIn ? assignmentCheckRequested() : signInRequested(credentials));
+  return (
+    app.selectState(selectAuth).signInFailure ?? app.selectState(selectAssignment).checkFailure
+  );
+}
 
 export async function signIn(app: ReplayApp, credentials: LoginRequest): Promise<void> {
   const driver = `"${credentials.username}" of fleet "${credentials.fleetId}"`;
   // The app first looks for a stored session.
   await app.requests.waitUntilIdle();
-  await app.dispatch(signInRequested(credentials));
 
-  const { profile, checkFailure } = app.selectState(selectAssignment);
-  const failure = app.selectState(selectAuth).signInFailure ?? checkFailure;
-  if (failure)
-    throw new CommandError(`Sign-in as ${driver} failed: ${FAILURE_REASONS[failure.kind]}`);
+  let failure = await attemptSignIn(app, credentials);
+  for (let failureCount = 1; failure; failureCount += 1) {
+    if (failureCount === MAX_SIGN_IN_ATTEMPTS || !RETRIED_SIGN_IN_FAILURES.includes(failure.kind)) {
+      throw new CommandError(`Sign-in as ${driver} failed: ${FAILURE_REASONS[failure.kind]}`);
+    }
+    await app.waitRealTime(getRetryDelayMs(failureCount));
+    failure = await attemptSignIn(app, credentials);
+  }
+
+  const { profile } = app.selectState(selectAssignment);
   if (!profile?.truck) throw new CommandError(`Driver ${driver} has no assigned truck`);
 }
 
@@ -46,8 +70,8 @@ export function assertSignedIn(app: ReplayApp): void {
 }
 
 /**
- * Requests a sync until nothing is pending. The simulated clock stays at the recording's last line,
- * so an outage cannot end a trip or change a duration.
+ * Requests a sync until nothing is pending. Like the app, it retries a failed upload without limit.
+ * The simulated clock stays at the recording's last line, so an outage cannot end a trip.
  */
 export async function drainQueue(app: ReplayApp, log: (message: string) => void): Promise<void> {
   let failureCount = 0;
@@ -58,19 +82,14 @@ export async function drainQueue(app: ReplayApp, log: (message: string) => void)
     assertSignedIn(app);
 
     const pendingCount = app.selectState(selectPendingCount);
-    if (pendingCount < previousCount) {
-      failureCount = 0;
-      continue;
-    }
-    const delaySec = RETRY_DELAYS_SEC[failureCount];
-    failureCount += 1;
-    if (delaySec === undefined) {
-      throw new CommandError(
-        `${pendingCount} items are pending after ${failureCount} failed uploads`,
-      );
-    }
-    log(`Upload failed with ${pendingCount} items pending; retrying in ${delaySec} s`);
-    await waitRealTime(delaySec * SECOND_MS);
+    if (pendingCount === 0) break;
+
+    failureCount = pendingCount < previousCount ? 1 : failureCount + 1;
+    const { backoff } = app.selectState(selectSync);
+    const reason = backoff ? FAILURE_REASONS[backoff.reason] : 'the server deferred them';
+    const delayMs = Math.max(getRetryDelayMs(failureCount), backoff?.retryAfterMs ?? 0);
+    log(`Pending items: ${pendingCount} (${reason}); retrying in ${delayMs / SECOND_MS} s`);
+    await app.waitRealTime(delayMs);
   }
 
   const { failedCount } = app.selectState(selectSync);

@@ -96,6 +96,13 @@ describe('input', () => {
     expect(report.trips).toMatchObject([{ distanceKm: 1, durationSec: 50 }]);
   });
 
+  it.each([
+    ['first', [{ timestamp: formatTime(0), action: 'restartApp' }, buildFrame(0)]],
+    ['last', [buildFrame(0), { timestamp: formatTime(0), action: 'restartApp' }]],
+  ])('accepts restartApp as the %s line', async (_position, lines) => {
+    expect(await replayLines(lines)).toMatchObject({ frameCount: 1, readingCount: 1 });
+  });
+
   it('fires deadlines on a line with only a timestamp', async () => {
     const report = await replayLines([
       { timestamp: formatTime(0), action: 'startTrip' },
