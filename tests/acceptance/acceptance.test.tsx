@@ -42,6 +42,12 @@ async function startSignedIn() {
   await app.signIn(DRIVER_WITH_TRUCK);
 }
 
+async function startConnected() {
+  await startSignedIn();
+  await app.sendFrames(3, IDLE_FRAME);
+  expect(screen.getByText('Connected')).toBeOnTheScreen();
+}
+
 function sendFix(lat) {
   const fix = { lat, lon: -95.9345, timestampMs: Date.now(), accuracyM: 5, speedKph: null };
   return app.changeServices(({ location }) => location.sendFix(fix));
@@ -88,9 +94,7 @@ it('3. updates every metric on the Dashboard within 2 s', async () => {
 
 describe('4. after the gateway stops', () => {
   beforeEach(async () => {
-    await startSignedIn();
-    await app.sendFrames(3, IDLE_FRAME);
-    expect(screen.getByText('Connected')).toBeOnTheScreen();
+    await startConnected();
     await app.changeServices(({ gateway }) => gateway.setPowered(false));
     await app.advanceTime(6_000);
   });
@@ -146,6 +150,8 @@ it('7. opens the maps app at the current coordinates', async () => {
   await startSignedIn();
   await app.openTab('Trip');
   await app.pressButton('Start trip');
+  await sendFix(41.2555);
+  await app.advanceTime(10_000);
   await sendFix(41.2565);
   await app.advanceTime(1_000);
 
@@ -181,7 +187,7 @@ describe('8. on a trip with location denied', () => {
 
 describe('9. after SPN 3251 FMI 0', () => {
   beforeEach(async () => {
-    await startSignedIn();
+    await startConnected();
     await app.openTab('Faults');
     await app.sendFrames(1, CLOGGED_FILTER_FRAME);
   });
@@ -191,7 +197,12 @@ describe('9. after SPN 3251 FMI 0', () => {
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   });
 
-  it('fires an alert', () => {
+  it('shows an alert in the app', () => {
+    const name = /^Critical, Exhaust filter is badly clogged/;
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  });
+
+  it('fires one notification', () => {
     expect(app.services.notifications.shown.value).toMatchObject([
       {
         channel: 'criticalFault',
@@ -200,8 +211,15 @@ describe('9. after SPN 3251 FMI 0', () => {
     ]);
   });
 
+  it('keeps the fault active after 59 s without it', async () => {
+    await app.sendFrames(59, IDLE_FRAME);
+
+    const name = /^Exhaust filter is badly clogged, Critical, Today/;
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  });
+
   it('clears the fault after 60 s without it', async () => {
-    await app.sendFrames(61, IDLE_FRAME);
+    await app.sendFrames(60, IDLE_FRAME);
 
     const name = /^Exhaust filter is badly clogged, Critical, Cleared/;
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
@@ -209,7 +227,7 @@ describe('9. after SPN 3251 FMI 0', () => {
 });
 
 it('10. shows an unknown SPN as an unrecognized fault', async () => {
-  await startSignedIn();
+  await startConnected();
   await app.openTab('Faults');
 
   await app.sendFrames(1, { ...IDLE_FRAME, dtc: [{ spn: 520_999, fmi: 2, sa: 0, oc: 1 }] });
@@ -243,6 +261,7 @@ it('12. warns of 5 unsynced items on Sign out', async () => {
   await app.changeServices(({ network }) => network.isOnline.emit(false));
   await app.sendFrames(25, IDLE_FRAME);
   await app.openTab('Profile');
+  expect(screen.getByLabelText('Pending items, 5')).toBeOnTheScreen();
 
   await app.pressButton('Sign out');
 
