@@ -14,6 +14,7 @@ import { runPruning } from '@/features/storage/pruningSaga';
 import { flushQueue, runSync } from '@/features/sync/syncSaga';
 import { watchTripHistory } from '@/features/trips/tripHistorySaga';
 import { endActiveTrip } from '@/features/trips/tripRecordingSaga';
+import { logError } from '@/lib/logError';
 import { createDriverApi } from '@/services/api/driverApi';
 import { SessionTokens } from '@/services/api/SessionTokens';
 import type { StoredSession } from '@/services/tokenStorage/TokenStorage';
@@ -34,6 +35,14 @@ const SESSION_SAGAS = [
   runSync,
   runPruning,
 ];
+
+function* closeDatabase({ database }: SessionContext): SagaGenerator<void> {
+  try {
+    yield* call(() => database.close());
+  } catch (error) {
+    logError('Closing the database failed', error);
+  }
+}
 
 /** Runs one driver's session, from sign-in until sign-out or expiry. */
 export function* runSession(services: Services, session: Session): SagaGenerator<void> {
@@ -60,6 +69,6 @@ export function* runSession(services: Services, session: Session): SagaGenerator
     yield* call(flushQueue, context);
     yield* spawn(revokeRefreshToken, services.http, tokens.current.refreshToken);
   }
-  yield* call(() => context.database.close());
+  yield* closeDatabase(context);
   yield* put(sessionEnded({ expiredAccount: endReason === 'expired' ? account : null }));
 }

@@ -1,5 +1,5 @@
 import type { Channel } from 'redux-saga';
-import { call, race, take, type SagaGenerator } from 'typed-redux-saga';
+import { call, race, select, take, type SagaGenerator } from 'typed-redux-saga';
 
 import type { Services } from '@/app/Services';
 import { formatMessage } from '@/i18n';
@@ -10,7 +10,7 @@ import type { HttpConfig } from '@/services/api/httpClient';
 import { tryShowNotification } from '@/services/notifications/tryShowNotification';
 import type { StoredSession } from '@/services/tokenStorage/TokenStorage';
 
-import { signOutRequested } from './authSlice';
+import { selectIsSigningOut, signOutRequested } from './authSlice';
 import { storeSession } from './sessionStorageSaga';
 
 export function* revokeRefreshToken(http: HttpConfig, refreshToken: string): SagaGenerator<void> {
@@ -27,16 +27,13 @@ export function* waitForSessionEnd(
   { tokenStorage, notifications }: Services,
   sessionChanges: Channel<StoredSession>,
 ): SagaGenerator<'signedOut' | 'expired'> {
-  while (true) {
+  // `signOutRequested` can also arrive during `storeSession`, when nothing takes it.
+  while (!(yield* select(selectIsSigningOut))) {
     const { changedSession } = yield* race({
       changedSession: take(sessionChanges),
       signOut: take(signOutRequested.type),
     });
-
-    if (!changedSession) {
-      yield* storeSession(tokenStorage, null);
-      return 'signedOut';
-    }
+    if (!changedSession) break;
 
     yield* storeSession(tokenStorage, changedSession);
     if (changedSession.tokens === null) {
@@ -49,4 +46,7 @@ export function* waitForSessionEnd(
       return 'expired';
     }
   }
+
+  yield* storeSession(tokenStorage, null);
+  return 'signedOut';
 }

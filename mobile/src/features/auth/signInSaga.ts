@@ -1,3 +1,4 @@
+import type { LoginRequest } from '@cabsight/contract';
 import { call, put, race, take, type SagaGenerator } from 'typed-redux-saga';
 
 import type { Services } from '@/app/Services';
@@ -7,27 +8,45 @@ import { postLogin } from '@/services/api/authApi';
 import { signInFailed, signInRequested } from './authSlice';
 import { restoreSession, storeSession, type Session } from './sessionStorageSaga';
 
-/** Handles sign-in attempts until one succeeds. */
-export function* waitForSignIn({ http, tokenStorage }: Services): SagaGenerator<Session> {
-  while (true) {
-    const { payload: credentials } = yield* take(signInRequested.match);
-    try {
-      const { driverId, ...tokens } = yield* call(postLogin, http, credentials);
-      const account = { fleetId: credentials.fleetId, username: credentials.username, driverId };
-      yield* storeSession(tokenStorage, { account, tokens });
-      return { account, tokens };
-    } catch (error) {
-      const { kind, retryAfterSec } = toApiError(error);
-      yield* put(signInFailed({ kind, retryAfterSec }));
-    }
+/** Returns the new session, or null after a failure. */
+function* trySignIn(
+  { http, tokenStorage }: Services,
+  credentials: LoginRequest,
+): SagaGenerator<Session | null> {
+  try {
+    const { driverId, ...tokens } = yield* call(postLogin, http, credentials);
+    const account = { fleetId: credentials.fleetId, username: credentials.username, driverId };
+    yield* storeSession(tokenStorage, { account, tokens });
+    return { account, tokens };
+  } catch (error) {
+    const { kind, retryAfterSec } = toApiError(error);
+    yield* put(signInFailed({ kind, retryAfterSec }));
+    return null;
   }
 }
 
-/** Resumes the stored session. The driver can sign in instead while the keychain is unreadable. */
+/** Handles sign-in attempts until one succeeds. */
+export function* waitForSignIn(services: Services): SagaGenerator<Session> {
+  while (true) {
+    const { payload: credentials } = yield* take(signInRequested.match);
+    const session = yield* trySignIn(services, credentials);
+    if (session) return session;
+  }
+}
+
+/**
+ * Resumes the stored session. A driver can sign in instead while the keychain is unreadable. The
+ * keychain is not read during that attempt, because it may hold another driver's session.
+ */
 export function* waitForFirstSession(services: Services): SagaGenerator<Session> {
-  const { signedIn, restored } = yield* race({
-    signedIn: call(waitForSignIn, services),
-    restored: call(restoreSession, services.tokenStorage),
-  });
-  return signedIn ?? restored ?? (yield* waitForSignIn(services));
+  while (true) {
+    const { signInAction, storedSession } = yield* race({
+      signInAction: take(signInRequested.match),
+      storedSession: call(restoreSession, services.tokenStorage),
+    });
+    if (!signInAction) return storedSession ?? (yield* waitForSignIn(services));
+
+    const session = yield* trySignIn(services, signInAction.payload);
+    if (session) return session;
+  }
 }
