@@ -1,4 +1,6 @@
-import { buffers, type Task } from 'redux-saga';
+import type { Profile, Truck } from '@cabsight/contract';
+import type { Action } from '@reduxjs/toolkit';
+import { buffers, type Channel } from 'redux-saga';
 import { call, cancel, fork, put, select, take, type SagaGenerator } from 'typed-redux-saga';
 
 import {
@@ -14,42 +16,66 @@ import { recordReadings } from '@/features/telemetry/readingSaga';
 import { endActiveTrip, recordTrips } from '@/features/trips/tripRecordingSaga';
 import { consumeActions } from '@/lib/consumeActions';
 
-import type { SessionContext } from './sagaContext';
+import type { SessionContext, TruckContext } from './sagaContext';
 import { superviseSagas } from './superviseSagas';
 
-const TRUCK_SAGAS = [recordTrips, recordFaults, recordReadings, watchMetricHistory];
+function* waitForGatewayChange({ gatewayId }: Truck): SagaGenerator<void> {
+  while (true) {
+    const { payload: profile } = yield* take(profileApplied.match);
+    if (profile.truck?.gatewayId !== gatewayId) return;
+  }
+}
 
-/** Records the assigned truck. A new truck restarts everything; a new gateway only the link. */
+/** Maintains the link, and restarts it when the same truck gets another gateway. */
+function* followGateway(context: TruckContext): SagaGenerator<void> {
+  while (true) {
+    const truck = (yield* select(selectAssignedTruck)) ?? context.truck;
+    const linkTask = yield* fork(maintainLink, { ...context, truck });
+    yield* waitForGatewayChange(truck);
+    yield* cancel(linkTask);
+  }
+}
+
+const TRUCK_SAGAS = [recordTrips, recordFaults, recordReadings, watchMetricHistory, followGateway];
+
+/** Applies each received profile that keeps `truck`, and returns the first one that does not. */
+function* waitForTruckChange(
+  profileActions: Channel<Action>,
+  truck: Truck | null,
+): SagaGenerator<Profile> {
+  while (true) {
+    const action = yield* take(profileActions);
+    if (!profileReceived.match(action)) continue;
+
+    const profile = action.payload;
+    if (profile.truck?.id !== truck?.id) return profile;
+    yield* put(profileApplied(profile));
+  }
+}
+
+/** Records `context.truck` until the driver no longer has it, and returns the new profile. */
+function* recordUntilTruckChange(
+  profileActions: Channel<Action>,
+  context: TruckContext,
+): SagaGenerator<Profile> {
+  const truckTask = yield* fork(() => superviseSagas(TRUCK_SAGAS, context));
+  const profile = yield* waitForTruckChange(profileActions, context.truck);
+
+  yield* cancel(truckTask);
+  yield* call(endActiveTrip, context);
+  yield* put(truckReleased());
+  return profile;
+}
+
+/** Records the assigned truck. The store gets a new truck only after the old one is released. */
 export function* followAssignedTruck(context: SessionContext): SagaGenerator<void> {
-  let truckTask: Task | null = null;
-  let linkTask: Task | null = null;
-
-  yield* consumeActions([profileReceived.type], buffers.sliding(1), function* (actions) {
+  yield* consumeActions([profileReceived.type], buffers.sliding(1), function* (profileActions) {
     while (true) {
-      const action = yield* take(actions);
-      if (!profileReceived.match(action)) continue;
-
-      const { truck } = action.payload;
-      const previousTruck = yield* select(selectAssignedTruck);
-      const isSameTruck = truck?.id === previousTruck?.id;
-      const isSameGateway = isSameTruck && truck?.gatewayId === previousTruck?.gatewayId;
-
-      if (linkTask && !isSameGateway) {
-        yield* cancel(linkTask);
-        linkTask = null;
-      }
-      if (truckTask && !isSameTruck) {
-        yield* cancel(truckTask);
-        truckTask = null;
-        yield* call(endActiveTrip, context);
-        yield* put(truckReleased());
-      }
-      yield* put(profileApplied(action.payload));
-
-      if (truck) {
-        truckTask ??= yield* fork(() => superviseSagas(TRUCK_SAGAS, { ...context, truck }));
-        linkTask ??= yield* fork(() => superviseSagas([maintainLink], { ...context, truck }));
-      }
+      const truck = yield* select(selectAssignedTruck);
+      const profile = truck
+        ? yield* recordUntilTruckChange(profileActions, { ...context, truck })
+        : yield* waitForTruckChange(profileActions, null);
+      yield* put(profileApplied(profile));
     }
   });
 }

@@ -156,3 +156,20 @@ describe('a removed assignment', () => {
     expect(app.services.notifications.shown.value.at(-1).title).toBe('You no longer have a truck');
   });
 });
+
+it('resumes recording offline after the truck saga fails', async () => {
+  const app = await new TestApp().start();
+  jest.spyOn(console, 'error').mockImplementation();
+  const unsubscribe = app.runtime.store.subscribe(() => {
+    if (app.selectState(selectAssignedTruck).id !== OTHER_TRUCK.id) return;
+    unsubscribe();
+    throw new Error('A store subscriber failed');
+  });
+  await assignTruck(app, OTHER_TRUCK);
+  app.services.network.isOnline.emit(false);
+
+  await app.advanceTime(5_000);
+  await app.sendFrame({ gw: OTHER_TRUCK.gatewayId, rpm: 650 });
+
+  expect(app.getRows('SELECT truckId FROM readings')).toEqual([{ truckId: 'truck-5120' }]);
+});
