@@ -13,7 +13,7 @@ import { recordsQueued, syncRequested } from './syncSlice';
 
 const UPLOAD_INTERVAL_MS = 30 * SECOND_MS;
 
-/** The failures that another connection, such as mobile data in place of Wi-Fi, can fix. */
+/** The failures that a better connection, such as 4G in place of 2G, can fix. */
 const CONNECTION_FAILURES: FailureReason[] = ['network', 'timeout', 'unexpectedResponse'];
 
 /** The failures that say nothing about a session that starts later. */
@@ -79,7 +79,7 @@ function limitDelay(schedule: UploadSchedule, maxDelayMs: number): UploadSchedul
 function applyNetworkConnected(schedule: UploadSchedule): UploadSchedule {
   if (!schedule.isOnline) return limitDelay({ ...schedule, isOnline: true }, 0);
 
-  // Only the kind of connection changed, which on the road can happen every few seconds.
+  // A change within one network, such as 4G to 5G, can happen every few seconds on the road.
   const canHelp = schedule.backoff && CONNECTION_FAILURES.includes(schedule.backoff.reason);
   return canHelp ? limitDelay(schedule, UPLOAD_INTERVAL_MS) : schedule;
 }

@@ -1,4 +1,4 @@
-import { addEventListener, configure } from '@react-native-community/netinfo';
+import { addEventListener, configure, type NetInfoState } from '@react-native-community/netinfo';
 
 import type { NetworkMonitor } from './NetworkMonitor';
 
@@ -7,6 +7,16 @@ export function createNetInfoMonitor(): NetworkMonitor {
   configure({ reachabilityShouldRun: () => false });
 
   return {
-    watchOnline: (listener) => addEventListener((state) => listener(state.isConnected !== false)),
+    watchOnline(listener) {
+      let previousState: NetInfoState | null = null;
+
+      return addEventListener((state) => {
+        const hasSwitchedNetwork =
+          previousState?.isConnected && state.isConnected && previousState.type !== state.type;
+        previousState = state;
+        if (hasSwitchedNetwork) listener(false);
+        listener(state.isConnected !== false);
+      });
+    },
   };
 }

@@ -219,7 +219,7 @@ describe('triggers', () => {
     ['every 30 s after no response', failWithNetworkError, 2],
     ['never after a 503', failWithServerError, 0],
   ])(
-    'retries %s while the kind of connection keeps changing',
+    'retries %s while the cellular generation keeps changing',
     async (_name, handler, expectedCount) => {
       const app = await startInBackoff(8, handler);
 
