@@ -3,24 +3,27 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 export type WriteFailure = 'newerSchema' | 'unwritable';
 
 interface StorageState {
-  /** Why the latest write failed, or null if it committed. */
+  /** Why writes are failing, or null if they are not. */
   writeFailure: WriteFailure | null;
+  lastFailureAtMs: number;
 }
 
-const initialState: StorageState = { writeFailure: null };
+const initialState: StorageState = { writeFailure: null, lastFailureAtMs: 0 };
 
 export const storageSlice = createSlice({
   name: 'storage',
   initialState,
   reducers: {
-    writeFailed(state, action: PayloadAction<WriteFailure>) {
-      state.writeFailure = action.payload;
+    writeFailed(state, action: PayloadAction<{ failure: WriteFailure; nowMs: number }>) {
+      state.writeFailure = action.payload.failure;
+      state.lastFailureAtMs = action.payload.nowMs;
     },
     writeRecovered(state) {
       state.writeFailure = null;
     },
   },
   selectors: {
+    selectStorage: (state) => state,
     selectWriteFailure: (state) => state.writeFailure,
     selectHasWriteFailed: (state) => state.writeFailure !== null,
   },
@@ -28,4 +31,4 @@ export const storageSlice = createSlice({
 
 export const { writeFailed, writeRecovered } = storageSlice.actions;
 
-export const { selectWriteFailure, selectHasWriteFailed } = storageSlice.selectors;
+export const { selectStorage, selectWriteFailure, selectHasWriteFailed } = storageSlice.selectors;

@@ -23,11 +23,15 @@ export function* saveRecords(
   { write, queue, isUrgent }: SaveOptions,
 ): SagaGenerator<boolean> {
   let counts: QueueCounts | undefined;
-  const isSaved = yield* tryWrite(database, async (transaction) => {
+
+  async function writeAndEnqueue(transaction: SqlExecutor): Promise<void> {
     await write(transaction);
     for (const key of queue) await enqueueRecord(transaction, key);
     if (queue.length > 0) counts = await getQueueCounts(transaction);
-  });
+  }
+
+  const growsFile = queue.some((key) => key.entity === 'reading');
+  const isSaved = yield* tryWrite(database, writeAndEnqueue, { growsFile });
   if (isSaved && counts) yield* put(recordsQueued({ counts, isUrgent }));
   return isSaved;
 }

@@ -1,3 +1,4 @@
+import { assignmentCheckRequested } from '@/features/assignment/assignmentSlice';
 import { selectPendingCount } from '@/features/sync/syncSlice';
 import { selectLatestSamples } from '@/features/telemetry/telemetrySlice';
 
@@ -70,6 +71,23 @@ it('clears the failure once the disk has space again', async () => {
   await app.sendFrames(5, IDLING);
 
   expect(app.selectState(selectWriteFailure)).toBeNull();
+});
+
+it.each([
+  ['keeps', 20_000, 'unwritable'],
+  ['clears', 30_000, null],
+])('%s the failure when a row is rewritten %i ms after it', async (_name, delayMs, expected) => {
+  const app = await new TestApp().start();
+  app.sqliteFile.exec(
+    `CREATE TRIGGER disk_full BEFORE INSERT ON readings
+     BEGIN SELECT RAISE(ROLLBACK, 'database or disk is full'); END`,
+  );
+  await app.sendFrame(IDLING);
+  await app.advanceTime(delayMs);
+
+  await app.dispatch(assignmentCheckRequested());
+
+  expect(app.selectState(selectWriteFailure)).toBe(expected);
 });
 
 it('changes no byte of a file from a newer release', async () => {
