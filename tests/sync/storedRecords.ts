@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
-import { formatTripPointId } from '@cabsight/contract';
+import { formatTripPointId, type SyncEntity } from '@cabsight/contract';
+import type Sqlite from 'better-sqlite3';
 
 import { DRIVER_WITH_TRUCK, SEED_TRUCK } from '@dev/seedData';
 
 // Each function writes to a better-sqlite3 `file` as the app would have: a record is queued unless
 // it is `synced`.
 
-function insertRows(file, table, rows) {
-  if (rows.length === 0) return;
+function insertRows(file: Sqlite.Database, table: string, rows: object[]) {
+  if (!rows[0]) return;
   const columns = Object.keys(rows[0]);
   const statement = file.prepare(
     `INSERT INTO ${table} (${columns}) VALUES (${columns.map((column) => `@${column}`)})`,
@@ -16,13 +17,17 @@ function insertRows(file, table, rows) {
   file.transaction(() => rows.forEach((row) => statement.run(row)))();
 }
 
-function insertQueueItems(file, entity, entityIds) {
+function insertQueueItems(file: Sqlite.Database, entity: SyncEntity, entityIds: string[]) {
   const items = entityIds.map((entityId) => ({ entity, entityId }));
   insertRows(file, 'sync_queue', items);
 }
 
 /** Inserts readings 5 s apart that end at `lastAtMs`, and returns their ids, oldest first. */
-export function insertReadings(file, count, { lastAtMs = Date.now(), synced = 0 } = {}) {
+export function insertReadings(
+  file: Sqlite.Database,
+  count: number,
+  { lastAtMs = Date.now(), synced = 0 } = {},
+) {
   const readings = Array.from({ length: count }, (_, index) => ({
     id: randomUUID(),
     truckId: SEED_TRUCK.id,
@@ -50,7 +55,7 @@ export function insertReadings(file, count, { lastAtMs = Date.now(), synced = 0 
   return ids;
 }
 
-export function insertTrip(file, { endedAt = Date.now(), ...overrides } = {}) {
+export function insertTrip(file: Sqlite.Database, { endedAt = Date.now(), ...overrides } = {}) {
   const trip = {
     id: randomUUID(),
     driverId: DRIVER_WITH_TRUCK.id,
@@ -76,7 +81,12 @@ export function insertTrip(file, { endedAt = Date.now(), ...overrides } = {}) {
 }
 
 /** Inserts points 4 s apart that end at `lastAtMs`, and returns their ids, oldest first. */
-export function insertPoints(file, tripId, count, { lastAtMs = Date.now(), synced = 0 } = {}) {
+export function insertPoints(
+  file: Sqlite.Database,
+  tripId: string,
+  count: number,
+  { lastAtMs = Date.now(), synced = 0 } = {},
+) {
   const points = Array.from({ length: count }, (_, seq) => ({
     tripId,
     seq,
@@ -91,7 +101,7 @@ export function insertPoints(file, tripId, count, { lastAtMs = Date.now(), synce
   return ids;
 }
 
-export function insertFault(file, { lastSeen = Date.now(), ...overrides } = {}) {
+export function insertFault(file: Sqlite.Database, { lastSeen = Date.now(), ...overrides } = {}) {
   const fault = {
     id: randomUUID(),
     truckId: SEED_TRUCK.id,
