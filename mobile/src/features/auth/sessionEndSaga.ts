@@ -13,6 +13,17 @@ import type { StoredSession } from '@/services/tokenStorage/TokenStorage';
 import { selectIsSigningOut, signOutRequested } from './authSlice';
 import { storeSession } from './sessionStorageSaga';
 
+const EXPIRY_NOTIFICATION_ID = 'session-expired';
+
+/** The notification says that recording has stopped, which a new sign-in makes untrue. */
+export function* dismissExpiryNotification({ notifications }: Services): SagaGenerator<void> {
+  try {
+    yield* call(() => notifications.dismissNotification(EXPIRY_NOTIFICATION_ID));
+  } catch (error) {
+    logError(`Dismissing notification "${EXPIRY_NOTIFICATION_ID}" failed`, error);
+  }
+}
+
 export function* revokeRefreshToken(http: HttpConfig, refreshToken: string): SagaGenerator<void> {
   try {
     yield* call(postLogout, http, refreshToken);
@@ -38,7 +49,7 @@ export function* waitForSessionEnd(
     yield* storeSession(tokenStorage, changedSession);
     if (changedSession.tokens === null) {
       yield* call(tryShowNotification, notifications, {
-        id: 'session-expired',
+        id: EXPIRY_NOTIFICATION_ID,
         channel: 'account' as const,
         title: formatMessage('auth.expiredNotification.title'),
         body: formatMessage('auth.expiredNotification.body'),

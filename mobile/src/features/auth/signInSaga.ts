@@ -6,17 +6,17 @@ import { toApiError } from '@/services/api/ApiError';
 import { postLogin } from '@/services/api/authApi';
 
 import { signInFailed, signInRequested } from './authSlice';
+import { dismissExpiryNotification } from './sessionEndSaga';
 import { restoreSession, storeSession, type Session } from './sessionStorageSaga';
 
 /** Returns the new session, or null after a failure. */
-function* trySignIn(
-  { http, tokenStorage }: Services,
-  credentials: LoginRequest,
-): SagaGenerator<Session | null> {
+function* trySignIn(services: Services, credentials: LoginRequest): SagaGenerator<Session | null> {
+  const { http, tokenStorage } = services;
   try {
     const { driverId, ...tokens } = yield* call(postLogin, http, credentials);
     const account = { fleetId: credentials.fleetId, username: credentials.username, driverId };
     yield* storeSession(tokenStorage, { account, tokens });
+    yield* dismissExpiryNotification(services);
     return { account, tokens };
   } catch (error) {
     const { kind, retryAfterSec } = toApiError(error);

@@ -17,6 +17,8 @@ export interface LocalNotification {
 export interface NotificationService {
   permission: Permission;
   showNotification(notification: LocalNotification): Promise<void>;
+  /** Does nothing if no notification has `id`. */
+  dismissNotification(id: string): Promise<void>;
   /** Reports the id of each tapped notification, including the one that launched the app. */
   watchTaps(listener: (notificationId: string) => void): Unsubscribe;
 }

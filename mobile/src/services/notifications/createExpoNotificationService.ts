@@ -111,6 +111,8 @@ export function createExpoNotificationService(): NotificationService {
       if (isAndroid) await dismissExcessNotifications();
     },
 
+    dismissNotification: (id) => Notifications.dismissNotificationAsync(id),
+
     watchTaps,
   };
 }

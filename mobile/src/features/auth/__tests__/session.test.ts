@@ -97,6 +97,15 @@ describe('an expired session', () => {
     ]);
   });
 
+  it('has its notification dismissed at the next sign-in', async () => {
+    const app = await new TestApp().start();
+    await expireSession(app);
+
+    await app.signIn(DRIVER_WITH_TRUCK);
+
+    expect(app.services.notifications.dismissedIds).toEqual(['session-expired']);
+  });
+
   it('uploads its queue after the same driver signs in again', async () => {
     const app = await new TestApp().start();
     app.services.network.isOnline.emit(false);
