@@ -3,8 +3,8 @@ import { combineSlices, type Action } from '@reduxjs/toolkit';
 import { assignmentSlice } from '@/features/assignment/assignmentSlice';
 import { authSlice, sessionEnded } from '@/features/auth/authSlice';
 import { deviceSlice } from '@/features/device/deviceSlice';
-import { faultHistorySlice } from '@/features/faults/faultHistorySlice';
 import { faultsSlice } from '@/features/faults/faultsSlice';
+import { faultHistorySlice } from '@/features/faults/history/faultHistorySlice';
 import { linkSlice } from '@/features/link/linkSlice';
 import { locationSlice } from '@/features/location/locationSlice';
 import { permissionsSlice } from '@/features/permissions/permissionsSlice';
@@ -12,7 +12,7 @@ import { storageSlice } from '@/features/storage/storageSlice';
 import { syncSlice } from '@/features/sync/syncSlice';
 import { metricHistorySlice } from '@/features/telemetry/metricHistorySlice';
 import { telemetrySlice } from '@/features/telemetry/telemetrySlice';
-import { tripHistorySlice } from '@/features/trips/tripHistorySlice';
+import { tripHistorySlice } from '@/features/trips/history/tripHistorySlice';
 import { tripsSlice } from '@/features/trips/tripsSlice';
 
 const combinedReducer = combineSlices(

@@ -9,11 +9,11 @@ import {
   selectAssignedTruck,
   truckReleased,
 } from '@/features/assignment/assignmentSlice';
-import { recordFaults } from '@/features/faults/faultRecordingSaga';
+import { recordFaults } from '@/features/faults/recording/faultRecordingSaga';
 import { maintainLink } from '@/features/link/linkSaga';
 import { watchMetricHistory } from '@/features/telemetry/metricHistorySaga';
 import { recordReadings } from '@/features/telemetry/readingSaga';
-import { endActiveTrip, recordTrips } from '@/features/trips/tripRecordingSaga';
+import { endActiveTrip, recordTrips } from '@/features/trips/recording/tripRecordingSaga';
 import { consumeActions } from '@/lib/consumeActions';
 
 import type { SessionContext, TruckContext } from './sagaContext';

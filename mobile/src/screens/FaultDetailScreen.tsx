@@ -3,9 +3,12 @@ import { useEffect, type ReactElement } from 'react';
 import { EmptyView, ErrorView, LoadingView, Screen, TitleBar } from '@/components/ui';
 import { FaultDetail } from '@/features/faults/components/FaultDetail';
 import { ShareFaultButton } from '@/features/faults/components/ShareFaultButton';
-import { faultLookupRequested, selectFaultLookup } from '@/features/faults/faultHistorySlice';
 import { selectLoadedFault } from '@/features/faults/faultSelectors';
 import { alertDismissed } from '@/features/faults/faultsSlice';
+import {
+  faultLookupRequested,
+  selectFaultLookup,
+} from '@/features/faults/history/faultHistorySlice';
 import { useAppDispatch, useVisibleSelector } from '@/hooks';
 import { formatMessage } from '@/i18n';
 import type { RootScreenProps } from '@/navigation/routes';

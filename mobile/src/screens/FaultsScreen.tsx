@@ -8,12 +8,12 @@ import { FaultListFooter } from '@/features/faults/components/FaultListFooter';
 import { FaultListItem } from '@/features/faults/components/FaultListItem';
 import { NotificationsOffBanner } from '@/features/faults/components/NotificationsOffBanner';
 import type { FaultEvent } from '@/features/faults/faultEvent';
+import { selectActiveFaults } from '@/features/faults/faultsSlice';
 import {
   faultPageRequested,
   selectClearedFaults,
   selectFaultPageStatus,
-} from '@/features/faults/faultHistorySlice';
-import { selectActiveFaults } from '@/features/faults/faultsSlice';
+} from '@/features/faults/history/faultHistorySlice';
 import { ConnectionBadge } from '@/features/link/components/ConnectionBadge';
 import { useAppDispatch, useAppSelector, useVisibleSelector } from '@/hooks';
 import { formatMessage } from '@/i18n';

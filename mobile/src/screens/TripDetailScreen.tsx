@@ -6,7 +6,7 @@ import {
   selectTripDetail,
   tripDetailClosed,
   tripDetailOpened,
-} from '@/features/trips/tripHistorySlice';
+} from '@/features/trips/history/tripHistorySlice';
 import { useAppDispatch, useAppSelector, useFormatters } from '@/hooks';
 import { formatMessage } from '@/i18n';
 import type { RootScreenProps } from '@/navigation/routes';

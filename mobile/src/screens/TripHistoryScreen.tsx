@@ -6,7 +6,7 @@ import {
   selectTripHistory,
   tripHistoryClosed,
   tripHistoryOpened,
-} from '@/features/trips/tripHistorySlice';
+} from '@/features/trips/history/tripHistorySlice';
 import { useAppDispatch, useAppSelector, useCurrentMinuteMs, useFormatters } from '@/hooks';
 import { formatMessage } from '@/i18n';
 import type { RootScreenProps } from '@/navigation/routes';

@@ -2,8 +2,8 @@ import type { Database } from '@/services/database/Database';
 import type { SqlExecutor, SqlValue } from '@/services/database/SqlConnection';
 
 import { describeFault } from './descriptions/describeFault';
-import { isEscalated } from './escalation';
 import type { FaultCode, FaultEvent, FreezeFrame } from './faultEvent';
+import { isEscalated } from './rules/escalation';
 
 export const FAULT_PAGE_SIZE = 50;
 

@@ -4,8 +4,8 @@ import { shallowEqual } from 'react-redux';
 import type { RootState } from '@/app/rootReducer';
 
 import type { FaultEvent } from './faultEvent';
-import { selectClearedFault } from './faultHistorySlice';
 import { selectActiveFaults, selectAlertFaultIds } from './faultsSlice';
+import { selectClearedFault } from './history/faultHistorySlice';
 
 /** The most severe fault of a group, and the group's size. */
 export interface FaultSummary extends Pick<FaultEvent, 'id' | 'spn' | 'fmi' | 'severity'> {

@@ -9,8 +9,6 @@ import { matchTypes } from '@/lib/matchTypes';
 import type { Unsubscribe } from '@/lib/subscription';
 
 import { watchBluetooth } from './bluetoothSaga';
-import { getNextDeadlineMs, getStatusAt } from './linkDeadlines';
-import { applyLinkEvent, getConnectMode, type LinkEvent } from './linkRules';
 import { selectLinkConditions } from './linkSelectors';
 import {
   backgroundServiceStarted,
@@ -21,13 +19,15 @@ import {
   linkRetryRequested,
   selectConnection,
 } from './linkSlice';
+import { openFrameStream } from './openFrameStream';
+import { getNextDeadlineMs, getStatusAt } from './rules/linkDeadlines';
+import { applyLinkEvent, getConnectMode, type LinkEvent } from './rules/linkRules';
 import {
   getConnectionState,
   hasConnection,
   INITIAL_LINK_STATE,
   isSameConnectionState,
-} from './linkState';
-import { openFrameStream } from './openFrameStream';
+} from './rules/linkState';
 
 const CONDITION_TRIGGERS = [
   appBackgrounded.type,

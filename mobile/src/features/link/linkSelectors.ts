@@ -2,13 +2,13 @@ import type { RootState } from '@/app/rootReducer';
 import { selectIsForeground } from '@/features/device/deviceSlice';
 import { selectPermissions } from '@/features/permissions/permissionsSlice';
 
-import type { LinkConditions } from './linkRules';
 import {
   selectBluetoothState,
   selectConnection,
   selectIsBackgroundServiceRunning,
 } from './linkSlice';
-import type { LinkProblem } from './linkState';
+import type { LinkConditions } from './rules/linkRules';
+import type { LinkProblem } from './rules/linkState';
 
 /** What keeps the phone from using Bluetooth. */
 export type BluetoothProblem = 'notAsked' | 'denied' | 'off' | 'unsupported';

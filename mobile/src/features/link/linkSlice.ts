@@ -3,8 +3,8 @@ import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit'
 import { truckReleased } from '@/features/assignment/assignmentSlice';
 import type { BluetoothState } from '@/services/gateway/TruckGateway';
 
-import type { Frame } from './frame';
-import { getConnectionState, INITIAL_LINK_STATE, type ConnectionState } from './linkState';
+import type { Frame } from './frames/frame';
+import { getConnectionState, INITIAL_LINK_STATE, type ConnectionState } from './rules/linkState';
 
 interface LinkSliceState {
   connection: ConnectionState;

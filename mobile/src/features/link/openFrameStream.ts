@@ -1,9 +1,9 @@
 import type { Unsubscribe } from '@/lib/subscription';
 import type { ConnectMode, GatewayEvent, TruckGateway } from '@/services/gateway/TruckGateway';
 
-import { FrameDecoder } from './FrameDecoder';
-import type { LinkEvent } from './linkRules';
-import { parseFrame } from './parseFrame';
+import { FrameDecoder } from './frames/FrameDecoder';
+import { parseFrame } from './frames/parseFrame';
+import type { LinkEvent } from './rules/linkRules';
 
 /** Makes one connection attempt. It has its own decoder, so no frame spans two connections. */
 export function openFrameStream(

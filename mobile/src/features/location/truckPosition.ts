@@ -1,4 +1,4 @@
-import type { Frame } from '@/features/link/frame';
+import type { Frame } from '@/features/link/frames/frame';
 import { isStale } from '@/features/telemetry/samples';
 import type { Position } from '@/lib/position';
 import { SECOND_MS } from '@/lib/time';

@@ -1,7 +1,7 @@
 import { fork, select, take, type SagaGenerator } from 'typed-redux-saga';
 
 import type { TruckContext } from '@/app/sagaContext';
-import { hasEngineData } from '@/features/link/frame';
+import { hasEngineData } from '@/features/link/frames/frame';
 import { frameReceived } from '@/features/link/linkSlice';
 import { selectTruckPosition } from '@/features/location/locationSlice';
 import { saveRecords } from '@/features/sync/saveRecords';

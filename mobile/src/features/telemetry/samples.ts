@@ -1,6 +1,6 @@
 import { METRIC_NAMES, type MetricName, type Metrics } from '@cabsight/contract';
 
-import type { Frame } from '@/features/link/frame';
+import type { Frame } from '@/features/link/frames/frame';
 
 const STALE_AFTER_MS = 10_000;
 

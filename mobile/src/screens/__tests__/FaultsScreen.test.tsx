@@ -1,4 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { DRIVER_WITH_TRUCK, SEED_TRUCK } from '@dev/seedData';
+import { RenderedApp } from '@tests/support/RenderedApp';
 
 import { assignmentCheckRequested } from '@/features/assignment/assignmentSlice';
 import {
@@ -7,9 +9,7 @@ import {
   insertClearedFaults,
   WARNING_DTC,
 } from '@/features/faults/__tests__/faultFixtures';
-import { selectClearedFaults } from '@/features/faults/faultHistorySlice';
-import { DRIVER_WITH_TRUCK, SEED_TRUCK } from '@dev/seedData';
-import { RenderedApp } from '@tests/support/RenderedApp';
+import { selectClearedFaults } from '@/features/faults/history/faultHistorySlice';
 
 let app;
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { RenderedApp } from '@tests/support/RenderedApp';
 
-import { driveTruck, insertTrip } from '@/features/trips/__tests__/tripTestSupport';
+import { driveTruck, insertTrip } from '@/features/trips/__tests__/tripFixtures';
 
 let app;
 

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { RenderedApp } from '@tests/support/RenderedApp';
 import { Platform } from 'react-native';
 
-import { driveTruck } from '@/features/trips/__tests__/tripTestSupport';
+import { driveTruck } from '@/features/trips/__tests__/tripFixtures';
 
 async function openTripTab(configureServices = undefined) {
   const app = new RenderedApp();

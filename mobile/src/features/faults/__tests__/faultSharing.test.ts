@@ -1,9 +1,10 @@
-import { assignmentCheckRequested } from '@/features/assignment/assignmentSlice';
 import { DRIVER_WITH_TRUCK, SEED_TRUCK } from '@dev/seedData';
 import { TestApp } from '@tests/support/TestApp';
 
-import { faultShareRequested } from '../faultHistorySlice';
+import { assignmentCheckRequested } from '@/features/assignment/assignmentSlice';
+
 import { selectActiveFaults } from '../faultsSlice';
+import { faultShareRequested } from '../history/faultHistorySlice';
 import { CRITICAL_DTC } from './faultFixtures';
 
 let app;

@@ -8,9 +8,9 @@ import { formatMessage } from '@/i18n';
 import { SPACING } from '@/theme';
 
 import { describeFault } from '../descriptions/describeFault';
-import { getAdvice } from '../escalation';
 import type { FaultEvent } from '../faultEvent';
 import { formatFaultStatus } from '../faultLabels';
+import { getAdvice } from '../rules/escalation';
 import { FaultAdvice } from './FaultAdvice';
 import { FaultFields } from './FaultFields';
 import { FreezeFrameReadings } from './FreezeFrameReadings';

@@ -10,7 +10,7 @@ import { joinPhrases } from '@/lib/joinPhrases';
 import { SIZE, SPACING } from '@/theme';
 
 import type { FaultEvent } from '../faultEvent';
-import { getRelevantMetrics } from '../relevantMetrics';
+import { getRelevantMetrics } from './relevantMetrics';
 
 /** Fits the word "temperature". */
 const MIN_TILE_WIDTH = 104;

@@ -5,7 +5,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks';
 import { formatMessage } from '@/i18n';
 
 import type { FaultEvent } from '../faultEvent';
-import { faultShareRequested, selectShareFailureId } from '../faultHistorySlice';
+import { faultShareRequested, selectShareFailureId } from '../history/faultHistorySlice';
 
 export function ShareFaultButton({ fault }: { fault: FaultEvent }): ReactElement {
   const dispatch = useAppDispatch();

@@ -8,7 +8,7 @@ import { joinPhrases } from '@/lib/joinPhrases';
 import type { Tone } from '@/theme';
 
 import { selectConnection } from '../linkSlice';
-import type { ConnectionStatus } from '../linkState';
+import type { ConnectionStatus } from '../rules/linkState';
 import { ConnectionDetails } from './ConnectionDetails';
 
 const STATUS_TONES: Record<ConnectionStatus, Tone> = {

@@ -1,4 +1,4 @@
-import { driveTruck, startOfflineApp } from '@/features/trips/__tests__/tripTestSupport';
+import { driveTruck, startOfflineApp } from '@/features/trips/__tests__/tripFixtures';
 import { tripEndRequested, tripStartRequested } from '@/features/trips/tripsSlice';
 
 import { explanationAnswered, selectIsExplanationVisible } from '../locationSlice';

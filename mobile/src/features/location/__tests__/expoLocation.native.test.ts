@@ -4,7 +4,7 @@ import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { AppState } from 'react-native';
 
-import { driveTruck } from '@/features/trips/__tests__/tripTestSupport';
+import { driveTruck } from '@/features/trips/__tests__/tripFixtures';
 import {
   selectActiveTrip,
   tripEndRequested,

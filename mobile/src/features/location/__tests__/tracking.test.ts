@@ -1,5 +1,5 @@
 import { signOutRequested } from '@/features/auth/authSlice';
-import { driveTruck, startOfflineApp } from '@/features/trips/__tests__/tripTestSupport';
+import { driveTruck, startOfflineApp } from '@/features/trips/__tests__/tripFixtures';
 import { tripEndRequested, tripStartRequested } from '@/features/trips/tripsSlice';
 
 function getResources({ services }) {

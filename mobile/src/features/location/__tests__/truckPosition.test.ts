@@ -1,7 +1,7 @@
 import { SEED_TRUCK } from '@dev/seedData';
 import { START_TIME_MS } from '@tests/support/TestApp';
 
-import { assignTruck, sendFix, startOfflineApp } from '@/features/trips/__tests__/tripTestSupport';
+import { assignTruck, sendFix, startOfflineApp } from '@/features/trips/__tests__/tripFixtures';
 import { tripEndRequested, tripStartRequested } from '@/features/trips/tripsSlice';
 
 import { selectTruckPosition } from '../locationSlice';

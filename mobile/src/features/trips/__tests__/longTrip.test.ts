@@ -1,9 +1,9 @@
 import { Database } from '@/services/database/Database';
 
+import { selectTripDetail, tripDetailOpened } from '../history/tripHistorySlice';
 import { buildPosition } from '../rules/__tests__/TestRecorder';
-import { selectTripDetail, tripDetailOpened } from '../tripHistorySlice';
 import { selectActiveTrip, selectRoute, tripEndRequested, tripStartRequested } from '../tripsSlice';
-import { startOfflineApp } from './tripTestSupport';
+import { startOfflineApp } from './tripFixtures';
 
 const POINT_COUNT = 9_900;
 

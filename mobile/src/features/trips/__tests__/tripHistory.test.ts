@@ -1,8 +1,12 @@
 import { TestApp } from '@tests/support/TestApp';
 
-import { selectTripHistory, tripHistoryOpened, tripPageRequested } from '../tripHistorySlice';
+import {
+  selectTripHistory,
+  tripHistoryOpened,
+  tripPageRequested,
+} from '../history/tripHistorySlice';
 import { tripEndRequested, tripStartRequested } from '../tripsSlice';
-import { insertTrip, startOfflineApp } from './tripTestSupport';
+import { insertTrip, startOfflineApp } from './tripFixtures';
 
 function getTripCounts(app, name = 'days') {
   return app.selectState(selectTripHistory).data[name].map((day) => day.trips.length);

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 
 import { buildPosition } from '../rules/__tests__/TestRecorder';
 import { tripEndRequested, tripStartRequested } from '../tripsSlice';
-import { sendFix, startOfflineApp } from './tripTestSupport';
+import { sendFix, startOfflineApp } from './tripFixtures';
 
 const PARAMETERS = { seed: 4411, numRuns: 10 };
 

@@ -4,7 +4,7 @@ import { START_TIME_MS } from '@tests/support/TestApp';
 import { signOutRequested } from '@/features/auth/authSlice';
 
 import { selectActiveTrip, selectRoute, tripEndRequested, tripStartRequested } from '../tripsSlice';
-import { assignTruck, driveTruck, insertTrip, startOfflineApp } from './tripTestSupport';
+import { assignTruck, driveTruck, insertTrip, startOfflineApp } from './tripFixtures';
 
 const TRIPS_SQL = 'SELECT * FROM trips ORDER BY rowid';
 

@@ -8,7 +8,7 @@ import { selectLocale } from '@/features/device/deviceSlice';
 import { useAppSelector } from '@/hooks';
 import { SPACING, useTheme } from '@/theme';
 
-import { sumTrips, type TripDay } from '../tripDays';
+import { sumTrips, type TripDay } from '../history/tripDays';
 
 const MAX_BAR_HEIGHT = 56;
 

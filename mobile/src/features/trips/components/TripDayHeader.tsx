@@ -6,7 +6,7 @@ import { useFormatters } from '@/hooks';
 import { joinPhrases } from '@/lib/joinPhrases';
 import { SPACING, useTheme } from '@/theme';
 
-import { sumTrips, type TripDay } from '../tripDays';
+import { sumTrips, type TripDay } from '../history/tripDays';
 
 export const TripDayHeader = memo(function TripDayHeader({
   dayStartMs,

@@ -6,7 +6,11 @@ import { useAppDispatch, useAppSelector } from '@/hooks';
 import { formatMessage } from '@/i18n';
 import { SPACING } from '@/theme';
 
-import { selectTripPageStatus, tripPageRequested, type TripHistory } from '../tripHistorySlice';
+import {
+  selectTripPageStatus,
+  tripPageRequested,
+  type TripHistory,
+} from '../history/tripHistorySlice';
 import { TripDayHeader } from './TripDayHeader';
 import { TripListItem } from './TripListItem';
 import { WeekSummary } from './WeekSummary';

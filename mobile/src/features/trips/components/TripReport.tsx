@@ -9,7 +9,7 @@ import { formatMessage } from '@/i18n';
 import { SPACING } from '@/theme';
 
 import { formatTripTimes } from '../formatTripTimes';
-import type { TripDetail } from '../tripHistoryRepository';
+import type { TripDetail } from '../history/tripHistoryRepository';
 import { MapFrame } from './MapFrame';
 import { TripTiles } from './TripTiles';
 

@@ -7,7 +7,7 @@ import { formatMessage } from '@/i18n';
 import { joinPhrases } from '@/lib/joinPhrases';
 import { SPACING } from '@/theme';
 
-import { sumTrips, type TripDay } from '../tripDays';
+import { sumTrips, type TripDay } from '../history/tripDays';
 import { DayBars } from './DayBars';
 
 export function WeekSummary({ days }: { days: TripDay[] }): ReactElement {

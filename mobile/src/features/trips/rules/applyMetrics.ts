@@ -1,4 +1,4 @@
-import type { Frame } from '@/features/link/frame';
+import type { Frame } from '@/features/link/frames/frame';
 
 import { getActivity, getFreshValue, isShutDown, isStationary, type Activity } from './activity';
 import { applyOdometer } from './distance';

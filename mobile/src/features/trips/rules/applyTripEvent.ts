@@ -1,4 +1,4 @@
-import type { Frame } from '@/features/link/frame';
+import type { Frame } from '@/features/link/frames/frame';
 import { roundPosition } from '@/features/location/geometry';
 import { getGatewayPosition, isUsableFix } from '@/features/location/truckPosition';
 import { isStale } from '@/features/telemetry/samples';

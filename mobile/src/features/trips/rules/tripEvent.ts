@@ -1,4 +1,4 @@
-import type { Frame } from '@/features/link/frame';
+import type { Frame } from '@/features/link/frames/frame';
 import type { GpsFix } from '@/services/location/LocationService';
 
 /** An input of the trip rules. `start` and `end` are the driver's buttons. */

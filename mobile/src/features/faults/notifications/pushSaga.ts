@@ -4,7 +4,7 @@ import { dispatchEvents } from '@/lib/dispatchEvents';
 import { logError } from '@/lib/logError';
 import type { PushGateway } from '@/services/push/PushGateway';
 
-import { pushMessageReceived } from './faultsSlice';
+import { pushMessageReceived } from '../faultsSlice';
 
 function* registerPhone(push: PushGateway): SagaGenerator<void> {
   try {

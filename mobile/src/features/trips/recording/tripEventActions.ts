@@ -4,8 +4,8 @@ import { clockTicked } from '@/features/clock/clockActions';
 import { frameReceived } from '@/features/link/linkSlice';
 import { gpsFixReceived } from '@/features/location/locationSlice';
 
-import type { TripEvent } from './rules/tripEvent';
-import { tripEndRequested, tripStartRequested } from './tripsSlice';
+import type { TripEvent } from '../rules/tripEvent';
+import { tripEndRequested, tripStartRequested } from '../tripsSlice';
 
 /** The actions that the trip rules take as events. */
 export const EVENT_ACTION_TYPES = [

@@ -8,9 +8,9 @@ import {
 import { truckReleased } from '@/features/assignment/assignmentSlice';
 import type { Loadable } from '@/lib/loadable';
 
-import type { FaultEvent } from './faultEvent';
-import { FIRST_PAGE_CURSOR, type FaultCursor, type FaultPage } from './faultRepository';
-import { faultsCleared } from './faultsSlice';
+import type { FaultEvent } from '../faultEvent';
+import { FIRST_PAGE_CURSOR, type FaultCursor, type FaultPage } from '../faultRepository';
+import { faultsCleared } from '../faultsSlice';
 
 /** `data` is null if no fault has the requested id. */
 export type FaultLookup = Loadable<FaultEvent | null>;

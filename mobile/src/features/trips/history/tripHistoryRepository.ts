@@ -4,14 +4,14 @@ import { getMetricSeries, type MetricSeries } from '@/features/telemetry/metricS
 import type { Position } from '@/lib/position';
 import type { Database } from '@/services/database/Database';
 
-import type { Trip } from './trip';
+import type { Trip } from '../trip';
+import { getRoute, getTrip, TRIP_COLUMNS } from '../tripRepository';
 import {
   getLastSevenDayStarts,
   groupTripsByDay,
   type GetStartOfDayMs,
   type TripDay,
 } from './tripDays';
-import { getRoute, getTrip, TRIP_COLUMNS } from './tripRepository';
 
 const MIN_PAGE_SIZE = 30;
 

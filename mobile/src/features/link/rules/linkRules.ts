@@ -1,6 +1,6 @@
 import type { CloseReason, ConnectMode } from '@/services/gateway/TruckGateway';
 
-import type { Frame } from './frame';
+import type { Frame } from '../frames/frame';
 import {
   getPhaseDeadlineMs,
   getStatusAt,

@@ -1,5 +1,5 @@
+import { formatCodeKey, type FaultEvent } from '../faultEvent';
 import { isRepeatAlertDue, type AlertCandidates } from './alertRules';
-import { formatCodeKey, type FaultEvent } from './faultEvent';
 
 interface TrackedFault {
   fault: FaultEvent;

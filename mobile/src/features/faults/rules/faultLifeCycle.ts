@@ -1,9 +1,9 @@
-import type { Frame, TroubleCode } from '@/features/link/frame';
+import type { Frame, TroubleCode } from '@/features/link/frames/frame';
 import { isStale } from '@/features/telemetry/samples';
 import { MINUTE_MS } from '@/lib/time';
 
+import { formatCodeKey, type FaultEvent } from '../faultEvent';
 import { isRepeatAlertDue } from './alertRules';
-import { formatCodeKey, type FaultEvent } from './faultEvent';
 import {
   clearFault,
   createUpdate,

@@ -18,6 +18,7 @@ import { logError } from '@/lib/logError';
 import type { Database } from '@/services/database/Database';
 import type { DeviceService } from '@/services/device/DeviceService';
 
+import { getClearedFaultPage, getFault } from '../faultRepository';
 import {
   faultLookupFinished,
   faultLookupRequested,
@@ -28,7 +29,6 @@ import {
   faultShareRequested,
   selectNextFaultCursor,
 } from './faultHistorySlice';
-import { getClearedFaultPage, getFault } from './faultRepository';
 import { formatShareText } from './formatShareText';
 
 /** On Android `shareText` resolves before the sheet covers the button. */

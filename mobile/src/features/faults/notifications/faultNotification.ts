@@ -1,9 +1,9 @@
 import type { LocalNotification } from '@/services/notifications/NotificationService';
 
-import type { FaultAlert } from './alertRules';
-import { describeFault } from './descriptions/describeFault';
-import { getAdvice } from './escalation';
-import type { FaultCode } from './faultEvent';
+import { describeFault } from '../descriptions/describeFault';
+import type { FaultCode } from '../faultEvent';
+import type { FaultAlert } from '../rules/alertRules';
+import { getAdvice } from '../rules/escalation';
 
 const NOTIFICATION_ID_PATTERN = /^fault:(\d+):(\d+):(.+)$/;
 

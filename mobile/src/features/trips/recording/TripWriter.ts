@@ -5,11 +5,11 @@ import { saveRecords, type RecordKey } from '@/features/sync/saveRecords';
 import { MINUTE_MS } from '@/lib/time';
 import type { Database } from '@/services/database/Database';
 
+import type { RecorderState } from '../rules/recorderState';
+import type { Trip, TripPoint } from '../trip';
+import { insertTripPoint, upsertTrip } from '../tripRepository';
+import { endedTripSaved } from '../tripsSlice';
 import { CHECKPOINT_INTERVAL_MS, getCheckpointIntervalMs, setCheckpoint } from './checkpoint';
-import type { RecorderState } from './rules/recorderState';
-import type { Trip, TripPoint } from './trip';
-import { insertTripPoint, upsertTrip } from './tripRepository';
-import { endedTripSaved } from './tripsSlice';
 
 const ACTIVE_TRIP_QUEUE_INTERVAL_MS = MINUTE_MS;
 

@@ -3,8 +3,8 @@ import { MINUTE_MS } from '@/lib/time';
 import type { Database } from '@/services/database/Database';
 import type { SqlExecutor } from '@/services/database/SqlConnection';
 
-import { isDrivingSpeed } from './rules/activity';
-import { INITIAL_RECORDER_STATE, type RecorderState } from './rules/recorderState';
+import { isDrivingSpeed } from '../rules/activity';
+import { INITIAL_RECORDER_STATE, type RecorderState } from '../rules/recorderState';
 
 /** Shorter than a speed takes to go stale, so a quick restart does not break a 30 s run. */
 export const CHECKPOINT_INTERVAL_MS = 5_000;

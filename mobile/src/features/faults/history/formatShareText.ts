@@ -7,9 +7,9 @@ import { formatMessage } from '@/i18n';
 import { getFormatters } from '@/lib/formatters';
 import type { LocaleSettings } from '@/services/device/DeviceService';
 
-import { describeFault } from './descriptions/describeFault';
-import type { FaultEvent } from './faultEvent';
-import { formatFaultCode, formatFaultStatus, formatReporter } from './faultLabels';
+import { describeFault } from '../descriptions/describeFault';
+import type { FaultEvent } from '../faultEvent';
+import { formatFaultCode, formatFaultStatus, formatReporter } from '../faultLabels';
 
 interface LiveState {
   locale: LocaleSettings;

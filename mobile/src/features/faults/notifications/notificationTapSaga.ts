@@ -5,10 +5,10 @@ import { dispatchEvents } from '@/lib/dispatchEvents';
 import { logError } from '@/lib/logError';
 import type { Database } from '@/services/database/Database';
 
-import { formatCodeKey, type FaultCode, type FaultEvent } from './faultEvent';
+import { formatCodeKey, type FaultCode, type FaultEvent } from '../faultEvent';
+import { getLatestFault } from '../faultRepository';
+import { notificationTapped, selectActiveFaults, tapResolved } from '../faultsSlice';
 import { parseFaultNotificationId } from './faultNotification';
-import { getLatestFault } from './faultRepository';
-import { notificationTapped, selectActiveFaults, tapResolved } from './faultsSlice';
 
 function* findLatestFault(
   database: Database,

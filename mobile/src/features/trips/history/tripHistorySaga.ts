@@ -17,6 +17,7 @@ import { logError } from '@/lib/logError';
 import { matchTypes } from '@/lib/matchTypes';
 import type { Database } from '@/services/database/Database';
 
+import { endedTripSaved } from '../tripsSlice';
 import type { GetStartOfDayMs } from './tripDays';
 import {
   FIRST_PAGE_CURSOR_MS,
@@ -35,7 +36,6 @@ import {
   tripPageRead,
   tripPageRequested,
 } from './tripHistorySlice';
-import { endedTripSaved } from './tripsSlice';
 
 function* readFirstPage(database: Database, getStartOfDayMs: GetStartOfDayMs): SagaGenerator<void> {
   try {

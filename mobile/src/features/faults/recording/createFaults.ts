@@ -1,13 +1,13 @@
 import { select, type SagaGenerator } from 'typed-redux-saga';
 
 import type { TruckContext } from '@/app/sagaContext';
-import type { TroubleCode } from '@/features/link/frame';
+import type { TroubleCode } from '@/features/link/frames/frame';
 import { selectTruckPosition } from '@/features/location/locationSlice';
 import { getCurrentMetrics, isStale } from '@/features/telemetry/samples';
 import { selectLatestSamples } from '@/features/telemetry/telemetrySlice';
 
-import { describeFault } from './descriptions/describeFault';
-import type { FaultCode, FaultEvent, FreezeFrame } from './faultEvent';
+import { describeFault } from '../descriptions/describeFault';
+import type { FaultCode, FaultEvent, FreezeFrame } from '../faultEvent';
 
 /** J1939's address for a sender that has none. A push message names no controller. */
 const NULL_SOURCE_ADDRESS = 254;

@@ -1,7 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@/lib/time';
 import type { NotificationChannel } from '@/services/notifications/NotificationService';
 
-import { compareBySeverity, formatCodeKey, type FaultCode, type FaultEvent } from './faultEvent';
+import { compareBySeverity, formatCodeKey, type FaultCode, type FaultEvent } from '../faultEvent';
 
 /** Controllers start one after another at key-on. Faults this close to a sound share it. */
 const SHARED_SOUND_MS = 10 * SECOND_MS;

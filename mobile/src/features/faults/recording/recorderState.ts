@@ -1,6 +1,6 @@
-import type { LastSounds } from './alertRules';
-import type { FaultEvent } from './faultEvent';
-import { EMPTY_TRACKER, type FaultTracker } from './faultTracker';
+import type { FaultEvent } from '../faultEvent';
+import type { LastSounds } from '../rules/alertRules';
+import { EMPTY_TRACKER, type FaultTracker } from '../rules/faultTracker';
 
 /** The working state of `recordFaults`. It changes with every frame, so it stays out of Redux. */
 export interface RecorderState {

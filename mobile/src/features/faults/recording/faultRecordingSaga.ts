@@ -5,22 +5,22 @@ import { call, fork, put, take, type SagaGenerator } from 'typed-redux-saga';
 import type { TruckContext } from '@/app/sagaContext';
 import { clockTicked } from '@/features/clock/clockActions';
 import { waitForDuration } from '@/features/clock/clockSaga';
-import { hasEngineData, type Frame } from '@/features/link/frame';
+import { hasEngineData, type Frame } from '@/features/link/frames/frame';
 import { frameReceived, linkConnected } from '@/features/link/linkSlice';
 import { consumeActions } from '@/lib/consumeActions';
 import { logError } from '@/lib/logError';
 import type { PushMessage } from '@/services/push/PushGateway';
 
-import { hasRecentSound } from './alertRules';
-import { formatCodeKey } from './faultEvent';
-import { applyFrame, getNewReports } from './faultLifeCycle';
-import { activeFaultsChanged, pushMessageReceived } from './faultsSlice';
+import { formatCodeKey } from '../faultEvent';
+import { activeFaultsChanged, pushMessageReceived } from '../faultsSlice';
+import { watchNotificationTaps } from '../notifications/notificationTapSaga';
+import { watchPushMessages } from '../notifications/pushSaga';
+import { hasRecentSound } from '../rules/alertRules';
+import { applyFrame, getNewReports } from '../rules/faultLifeCycle';
+import { applyPushedFault, applyStoredFaults, getTrackedFaults } from '../rules/faultTracker';
+import { createPushedFault, createReportedFaults } from './createFaults';
 import { isSaveDue, readStoredFaults, saveFaults, STORAGE_RETRY_MS } from './faultStorageSaga';
-import { applyPushedFault, applyStoredFaults, getTrackedFaults } from './faultTracker';
 import { commitUpdate } from './faultUpdateSaga';
-import { createPushedFault, createReportedFaults } from './newFaults';
-import { watchNotificationTaps } from './notificationTapSaga';
-import { watchPushMessages } from './pushSaga';
 import { createRecorderState, type RecorderState } from './recorderState';
 
 const ACTION_TYPES = [

@@ -1,7 +1,7 @@
 import { formatMessage } from '@/i18n';
 
-import { describeFault } from './descriptions/describeFault';
-import type { FaultEvent } from './faultEvent';
+import { describeFault } from '../descriptions/describeFault';
+import type { FaultEvent } from '../faultEvent';
 
 /** True if a push message made `fault` critical although the table rates its pair lower. */
 export function isEscalated(fault: FaultEvent): boolean {

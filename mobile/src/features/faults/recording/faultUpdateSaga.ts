@@ -4,11 +4,11 @@ import type { TruckContext } from '@/app/sagaContext';
 import { SECOND_MS } from '@/lib/time';
 import { tryShowNotification } from '@/services/notifications/tryShowNotification';
 
-import { planAlerts } from './alertRules';
-import { buildFaultNotification } from './faultNotification';
-import { activeFaultsChanged, alertsRaised, faultsCleared } from './faultsSlice';
+import { activeFaultsChanged, alertsRaised, faultsCleared } from '../faultsSlice';
+import { buildFaultNotification } from '../notifications/faultNotification';
+import { planAlerts } from '../rules/alertRules';
+import { getTrackedFaults, type FaultUpdate } from '../rules/faultTracker';
 import { saveFaults } from './faultStorageSaga';
-import { getTrackedFaults, type FaultUpdate } from './faultTracker';
 import type { RecorderState } from './recorderState';
 
 /** A change of `lastSeen` alone reaches the store once a second, whatever the frame rate. */

@@ -6,11 +6,11 @@ import type { Position } from '@/lib/position';
 import { SECOND_MS } from '@/lib/time';
 import type { Database } from '@/services/database/Database';
 
+import type { RecorderState } from '../rules/recorderState';
+import type { Trip } from '../trip';
+import { getActiveTrip, getRoute, upsertTrip } from '../tripRepository';
+import { endedTripSaved, recordingRestoreFailed } from '../tripsSlice';
 import { getCheckpoint } from './checkpoint';
-import type { RecorderState } from './rules/recorderState';
-import type { Trip } from './trip';
-import { getActiveTrip, getRoute, upsertTrip } from './tripRepository';
-import { endedTripSaved, recordingRestoreFailed } from './tripsSlice';
 
 interface StoredRecording {
   state: RecorderState;

@@ -5,10 +5,10 @@ import { getValue, setValue } from '@/features/storage/keyValueRepository';
 import { saveRecords } from '@/features/sync/saveRecords';
 import { MINUTE_MS, SECOND_MS } from '@/lib/time';
 
-import type { LastSounds } from './alertRules';
-import type { FaultEvent } from './faultEvent';
-import { getActiveFaults, upsertFault } from './faultRepository';
-import { getTrackedFaults } from './faultTracker';
+import type { FaultEvent } from '../faultEvent';
+import { getActiveFaults, upsertFault } from '../faultRepository';
+import type { LastSounds } from '../rules/alertRules';
+import { getTrackedFaults } from '../rules/faultTracker';
 import type { RecorderState } from './recorderState';
 
 const SAVE_INTERVAL_MS = MINUTE_MS;

@@ -1,4 +1,4 @@
-import type { Trip } from './trip';
+import type { Trip } from '../trip';
 
 export type GetStartOfDayMs = (timestampMs: number) => number;
 

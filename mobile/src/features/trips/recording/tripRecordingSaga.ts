@@ -6,15 +6,13 @@ import { phonePositionAccepted, truckPositionRestored } from '@/features/locatio
 import { consumeActions } from '@/lib/consumeActions';
 import { logError } from '@/lib/logError';
 
-import { extendRoute } from './displayRoute';
-import { applyTripEvent } from './rules/applyTripEvent';
-import type { RecorderState } from './rules/recorderState';
-import type { TripEvent } from './rules/tripEvent';
-import { getActiveTotals } from './rules/tripProgress';
-import type { RoutePoint, Trip, TripTotals } from './trip';
-import { EVENT_ACTION_TYPES, toTripEvent } from './tripEventActions';
-import { getActiveTrip } from './tripRepository';
-import { loadRecording, saveTripAsEnded } from './tripRestoreSaga';
+import { extendRoute } from '../displayRoute';
+import { applyTripEvent } from '../rules/applyTripEvent';
+import type { RecorderState } from '../rules/recorderState';
+import type { TripEvent } from '../rules/tripEvent';
+import { getActiveTotals } from '../rules/tripProgress';
+import type { RoutePoint, Trip, TripTotals } from '../trip';
+import { getActiveTrip } from '../tripRepository';
 import {
   recordingRestored,
   routeUpdated,
@@ -23,7 +21,9 @@ import {
   tripEnded,
   tripStarted,
   tripUpdated,
-} from './tripsSlice';
+} from '../tripsSlice';
+import { EVENT_ACTION_TYPES, toTripEvent } from './tripEventActions';
+import { loadRecording, saveTripAsEnded } from './tripRestoreSaga';
 import { TripWriter } from './TripWriter';
 
 interface Recording {
