@@ -8,6 +8,8 @@ import { faultCodes } from './en/faultCodes';
 import { faults } from './en/faults';
 import { link } from './en/link';
 import { permissions } from './en/permissions';
+import { profile } from './en/profile';
+import { storage } from './en/storage';
 import { sync } from './en/sync';
 import { trips } from './en/trips';
 
@@ -20,6 +22,8 @@ const en = {
   faults,
   link,
   permissions,
+  profile,
+  storage,
   sync,
   trips,
 };

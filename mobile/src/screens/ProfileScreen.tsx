@@ -37,7 +37,7 @@ function DriverCard({ profile: { driver, fleetName } }: { profile: Profile }): R
           {fleetName}
         </Text>
         <Text variant="label" color="textSecondary">
-          {formatMessage('sync.profile.driverId', { driverCode: driver.driverCode })}
+          {formatMessage('profile.driverId', { driverCode: driver.driverCode })}
         </Text>
       </View>
     </Card>
@@ -48,15 +48,15 @@ function TruckSection({ truck }: { truck: Truck }): ReactElement {
   const { unitNumber, year, make, model, vin } = truck;
   return (
     <>
-      <SectionTitle title={formatMessage('sync.profile.truck')} />
+      <SectionTitle title={formatMessage('profile.truck')} />
       <KeyValueList
         rows={[
-          { label: formatMessage('sync.profile.unitNumber'), value: unitNumber },
+          { label: formatMessage('profile.unitNumber'), value: unitNumber },
           {
-            label: formatMessage('sync.profile.model'),
-            value: formatMessage('sync.profile.modelValue', { year, make, model }),
+            label: formatMessage('profile.model'),
+            value: formatMessage('common.truckModel', { year, make, model }),
           },
-          { label: formatMessage('sync.profile.vin'), value: vin },
+          { label: formatMessage('profile.vin'), value: vin },
         ]}
       />
     </>
@@ -68,13 +68,13 @@ export function ProfileScreen(): ReactElement {
   const version = useAppSelector(selectAppVersion);
 
   return (
-    <Screen titleBar={<TitleBar title={formatMessage('sync.profile.title')} />}>
+    <Screen titleBar={<TitleBar title={formatMessage('profile.title')} />}>
       {profile ? <DriverCard profile={profile} /> : <LoadingView />}
       <SyncSection />
       {profile?.truck && <TruckSection truck={profile.truck} />}
       <SignOutButton />
       <Text variant="caption" color="textSecondary" isCentered>
-        {formatMessage('sync.profile.version', { version })}
+        {formatMessage('profile.version', { version })}
       </Text>
     </Screen>
   );

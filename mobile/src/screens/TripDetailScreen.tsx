@@ -34,15 +34,15 @@ export function TripDetailScreen({
       {result.status === 'loading' && <LoadingView />}
       {result.status === 'error' && (
         <ErrorView
-          title={formatMessage('trips.detail.loadError')}
+          title={formatMessage('trips.detail.errorTitle')}
           onRetry={() => dispatch(tripDetailOpened({ tripId }))}
         />
       )}
       {result.status === 'ready' && !detail && (
         <EmptyView
           icon="archive-outline"
-          title={formatMessage('trips.detail.missing')}
-          message={formatMessage('trips.detail.missingHint')}
+          title={formatMessage('trips.detail.missingTitle')}
+          message={formatMessage('trips.detail.missingMessage')}
         />
       )}
       {detail && (

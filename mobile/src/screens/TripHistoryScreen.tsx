@@ -41,15 +41,15 @@ export function TripHistoryScreen({ navigation }: RootScreenProps<'TripHistory'>
       {history.status === 'loading' && <LoadingView />}
       {history.status === 'error' && (
         <ErrorView
-          title={formatMessage('trips.history.loadError')}
+          title={formatMessage('trips.history.errorTitle')}
           onRetry={() => dispatch(tripHistoryOpened())}
         />
       )}
       {history.status === 'ready' && !hasTrips && (
         <EmptyView
           icon="time-outline"
-          title={formatMessage('trips.history.empty')}
-          message={formatMessage('trips.history.emptyHint')}
+          title={formatMessage('trips.history.emptyTitle')}
+          message={formatMessage('trips.history.emptyMessage')}
         />
       )}
       {hasTrips && <TripList history={history.data} onPressTrip={openTrip} />}

@@ -68,8 +68,8 @@ export function TripScreen(): ReactElement {
         <EmptyView
           icon="alert-circle-outline"
           tone="danger"
-          title={formatMessage('trips.loadError')}
-          message={formatMessage('trips.loadErrorHint')}
+          title={formatMessage('trips.errorTitle')}
+          message={formatMessage('trips.errorMessage')}
         />
       )}
       {recordingStatus === 'ready' && <TripContent />}

@@ -4,6 +4,7 @@ import type { Position } from '@/lib/position';
 
 import type { Severity } from './descriptions/faultDescription';
 
+/** The J1939 pair that identifies a fault: the component (SPN) and its failure mode (FMI). */
 export interface FaultCode {
   spn: number;
   fmi: number;
@@ -40,7 +41,7 @@ export function formatCodeKey({ spn, fmi }: FaultCode): string {
 }
 
 /** Sorts the most severe fault first, and the newest first within a severity. */
-export function compareBySeverity(left: FaultEvent, right: FaultEvent): number {
-  const rankDifference = SEVERITY_RANKS[left.severity] - SEVERITY_RANKS[right.severity];
-  return rankDifference || right.firstSeen - left.firstSeen;
+export function compareBySeverity(first: FaultEvent, second: FaultEvent): number {
+  const rankDifference = SEVERITY_RANKS[first.severity] - SEVERITY_RANKS[second.severity];
+  return rankDifference || second.firstSeen - first.firstSeen;
 }

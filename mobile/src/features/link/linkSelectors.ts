@@ -11,7 +11,7 @@ import type { LinkConditions } from './rules/linkRules';
 import type { LinkProblem } from './rules/linkState';
 
 /** What keeps the phone from using Bluetooth. */
-export type BluetoothProblem = 'notAsked' | 'denied' | 'off' | 'unsupported';
+export type BluetoothProblem = 'undetermined' | 'denied' | 'off' | 'unsupported';
 
 export type LinkDiagnosis = BluetoothProblem | LinkProblem | 'connected' | 'searching';
 
@@ -22,7 +22,7 @@ export function selectHasBluetoothPermission(state: RootState): boolean {
 export function selectBluetoothProblem(state: RootState): BluetoothProblem | null {
   const permission = selectPermissions(state).bluetooth;
   const bluetoothState = selectBluetoothState(state);
-  if (permission === 'undetermined') return 'notAsked';
+  if (permission === 'undetermined') return 'undetermined';
   if (permission === 'denied' || bluetoothState === 'unauthorized') return 'denied';
   return bluetoothState === 'off' || bluetoothState === 'unsupported' ? bluetoothState : null;
 }

@@ -20,7 +20,7 @@ import { trackingStatusRead } from './locationSlice';
 /** No event reports that location was switched on or off in the phone's quick settings. */
 const RECHECK_INTERVAL_MS = 15_000;
 
-const TRIGGER_TYPES = [
+const TRACKING_TRIGGERS = [
   ...TRIP_CHANGE_TYPES,
   appForegrounded.type,
   permissionsRead.type,
@@ -49,7 +49,7 @@ function stopTracking(location: LocationService): void {
 /** Tracks the phone during a trip, and at no other time. */
 export function* trackDuringTrips(location: LocationService): SagaGenerator<void> {
   try {
-    yield* consumeActions(TRIGGER_TYPES, buffers.sliding(1), function* (triggers) {
+    yield* consumeActions(TRACKING_TRIGGERS, buffers.sliding(1), function* (triggers) {
       // Tracking outlives a killed process. Stopped before its trip is restored, it might not be
       // allowed to start again in the background.
       while (yield* select(selectIsRestoringTrip)) yield* take(triggers);

@@ -14,15 +14,15 @@ import {
   permissionsRead,
   selectPermissions,
 } from './permissionsSlice';
-import { getUnaskedPermissions } from './setupPermissions';
+import { getUndeterminedPermissions } from './setupPermissions';
 
 function selectNeedsSetup(state: RootState): boolean {
   const hasTruck = selectAssignedTruck(state) !== null;
-  return hasTruck && getUnaskedPermissions(selectPermissions(state)).length > 0;
+  return hasTruck && getUndeterminedPermissions(selectPermissions(state)).length > 0;
 }
 
-function* requestUnaskedPermissions(services: Services): SagaGenerator<void> {
-  const names = getUnaskedPermissions(yield* select(selectPermissions));
+function* requestUndeterminedPermissions(services: Services): SagaGenerator<void> {
+  const names = getUndeterminedPermissions(yield* select(selectPermissions));
   // Bluetooth comes last: granting it starts the link, whose pairing prompt would cover the others.
   for (const name of names.reverse()) {
     if (!(yield* select(selectIsForeground))) yield* take(appForegrounded.type);
@@ -33,7 +33,7 @@ function* requestUnaskedPermissions(services: Services): SagaGenerator<void> {
 
 /** Explains and requests the permissions once a truck is assigned, before the driver sets off. */
 export function* runPermissionSetup({ services }: SessionContext): SagaGenerator<void> {
-  yield* takeLeading(permissionSetupAccepted.type, requestUnaskedPermissions, services);
+  yield* takeLeading(permissionSetupAccepted.type, requestUndeterminedPermissions, services);
 
   while (!(yield* select(selectNeedsSetup))) {
     yield* take([profileApplied.type, permissionsRead.type]);

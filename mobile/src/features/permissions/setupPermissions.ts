@@ -5,6 +5,6 @@ const SETUP_PERMISSIONS = ['bluetooth', 'notifications', 'location'] as const;
 
 export type SetupPermission = (typeof SETUP_PERMISSIONS)[number];
 
-export function getUnaskedPermissions(statuses: PermissionStatuses): SetupPermission[] {
+export function getUndeterminedPermissions(statuses: PermissionStatuses): SetupPermission[] {
   return SETUP_PERMISSIONS.filter((name) => statuses[name] === 'undetermined');
 }

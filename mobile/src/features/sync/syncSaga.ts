@@ -17,7 +17,7 @@ import {
   isUploadDue,
   scheduleFirstUpload,
   scheduleUpload,
-  TRIGGER_TYPES,
+  UPLOAD_TRIGGERS,
 } from './uploadSchedule';
 
 const FLUSH_TIMEOUT_MS = 3_000;
@@ -34,7 +34,7 @@ function* restoreSyncStatus(database: Database): SagaGenerator<void> {
 
 /** Uploads the queue, one batch at a time, for as long as the session lasts. */
 export function* runSync(context: SessionContext): SagaGenerator<void> {
-  yield* consumeActions(TRIGGER_TYPES, buffers.expanding(), function* (triggers) {
+  yield* consumeActions(UPLOAD_TRIGGERS, buffers.expanding(), function* (triggers) {
     const isOnline = yield* select(selectIsOnline);
     yield* restoreSyncStatus(context.database);
     const { backoff: storedBackoff } = yield* select(selectSync);

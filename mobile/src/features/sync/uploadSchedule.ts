@@ -20,7 +20,7 @@ const CONNECTION_FAILURES: FailureReason[] = ['network', 'timeout', 'unexpectedR
 const SESSION_BOUND_FAILURES: FailureReason[] = ['offline', 'unauthorized'];
 
 /** The actions after which an upload can be due. */
-export const TRIGGER_TYPES = [
+export const UPLOAD_TRIGGERS = [
   clockTicked.type,
   recordsQueued.type,
   syncRequested.type,

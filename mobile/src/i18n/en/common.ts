@@ -15,6 +15,7 @@ export const common = {
   yesterday: 'Yesterday',
   dayAndTime: '%{day}, %{time}',
   unitNumber: 'Unit %{unitNumber}',
+  truckModel: '%{year} %{make} %{model}',
 
   tabs: {
     home: 'Home',

@@ -60,7 +60,7 @@ export const link = {
       title: 'This gateway is not set up for your truck',
       advice: 'Its data is ignored. Contact your fleet and give them the gateway ID below.',
     },
-    notAsked: {
+    undetermined: {
       title: 'Bluetooth is not set up',
       advice: 'Allow it to read your truck.',
     },

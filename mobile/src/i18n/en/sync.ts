@@ -1,15 +1,4 @@
 export const sync = {
-  profile: {
-    title: 'Profile',
-    driverId: 'Driver ID %{driverCode}',
-    truck: 'Assigned truck',
-    unitNumber: 'Unit number',
-    model: 'Truck',
-    modelValue: '%{year} %{make} %{model}',
-    vin: 'VIN',
-    version: 'Cabsight %{version}',
-  },
-
   title: 'Sync',
   syncNow: 'Sync now',
   pendingItems: 'Pending items',
@@ -86,17 +75,5 @@ export const sync = {
     tripMessage: 'Recording stops at sign-out.',
     syncFirst: 'Sync first',
     confirm: 'Sign out anyway',
-  },
-
-  storage: {
-    unwritable: {
-      title: 'Cannot save your data',
-      message: 'Free up space on this phone. Live readings and alerts still work.',
-    },
-    newerSchema: {
-      title: 'Update Cabsight to save your data',
-      message:
-        'This version is older than the one you used before. Live readings and alerts still work.',
-    },
   },
 };

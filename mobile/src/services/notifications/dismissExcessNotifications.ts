@@ -22,7 +22,7 @@ export async function dismissExcessNotifications(): Promise<void> {
   const notifications = await getPresentedNotificationsAsync();
   const excessNotifications = notifications
     .filter(isNonCriticalFault)
-    .sort((left, right) => right.date - left.date)
+    .sort((first, second) => second.date - first.date)
     .slice(MAX_NON_CRITICAL_COUNT);
 
   await Promise.all(

@@ -4,20 +4,20 @@ import { expandEntry } from './expandEntry';
 import type { FaultDescription } from './faultDescription';
 import { FAULT_TABLE } from './table';
 
-function getCodeKey(spn: number, fmi: number | null): string {
+function formatEntryKey(spn: number, fmi: number | null): string {
   return `${spn}.${fmi ?? 'general'}`;
 }
 
 const descriptionsByKey = new Map(
   FAULT_TABLE.flatMap(expandEntry).map((description) => [
-    getCodeKey(description.spn, description.fmi),
+    formatEntryKey(description.spn, description.fmi),
     description,
   ]),
 );
 
 /** The table holds the English text; a locale overrides it under `faultCodes.entries`. */
 function translateDescription(description: FaultDescription): FaultDescription {
-  const scope = `faultCodes.entries.${getCodeKey(description.spn, description.fmi)}`;
+  const scope = `faultCodes.entries.${formatEntryKey(description.spn, description.fmi)}`;
   return {
     ...description,
     title: i18n.t(`${scope}.title`, { defaultValue: description.title }),
@@ -34,12 +34,12 @@ function describeFailureMode(fmi: number): string {
 
 /** Looks up the exact pair, then the SPN's general entry, then falls back to "unrecognized". */
 export function describeFault(spn: number, fmi: number): FaultDescription {
-  const exactMatch = descriptionsByKey.get(getCodeKey(spn, fmi));
+  const exactMatch = descriptionsByKey.get(formatEntryKey(spn, fmi));
   if (exactMatch) {
     return translateDescription(exactMatch);
   }
 
-  const generalMatch = descriptionsByKey.get(getCodeKey(spn, null));
+  const generalMatch = descriptionsByKey.get(formatEntryKey(spn, null));
   if (generalMatch) {
     const description = translateDescription(generalMatch);
     return {

@@ -23,7 +23,7 @@ import {
   faultLookupFinished,
   faultLookupRequested,
   faultPageFailed,
-  faultPageLoaded,
+  faultPageRead,
   faultPageRequested,
   faultShareFailed,
   faultShareRequested,
@@ -34,7 +34,7 @@ import { formatShareText } from './formatShareText';
 /** On Android `shareText` resolves before the sheet covers the button. */
 const DOUBLE_TAP_MS = 500;
 
-function* loadNextPage(database: Database): SagaGenerator<void> {
+function* readNextPage(database: Database): SagaGenerator<void> {
   const truck = yield* select(selectAssignedTruck);
   const cursor = yield* select(selectNextFaultCursor);
   if (!truck || !cursor) return;
@@ -42,7 +42,7 @@ function* loadNextPage(database: Database): SagaGenerator<void> {
   try {
     const page = yield* call(getClearedFaultPage, database, truck.id, cursor);
     const currentTruck = yield* select(selectAssignedTruck);
-    if (currentTruck?.id === truck.id) yield* put(faultPageLoaded(page));
+    if (currentTruck?.id === truck.id) yield* put(faultPageRead(page));
   } catch (error) {
     logError(`Reading the cleared faults of truck "${truck.id}" failed`, error);
     yield* put(faultPageFailed());
@@ -83,7 +83,7 @@ function* shareFault(
 
 /** Serves the requests of the Faults and Fault detail screens. */
 export function* watchFaultHistory({ database, services }: SessionContext): SagaGenerator<void> {
-  yield* takeLatest(faultPageRequested.type, loadNextPage, database);
+  yield* takeLatest(faultPageRequested.type, readNextPage, database);
   yield* takeEvery(faultLookupRequested.match, lookUpFault, database);
   yield* takeLeading(faultShareRequested.match, shareFault, services.device);
 }

@@ -27,7 +27,7 @@ interface FaultHistoryState {
 }
 
 const clearedAdapter = createEntityAdapter<FaultEvent>({
-  sortComparer: (left, right) => right.firstSeen - left.firstSeen,
+  sortComparer: (first, second) => second.firstSeen - first.firstSeen,
 });
 const clearedSelectors = clearedAdapter.getSelectors();
 
@@ -46,7 +46,7 @@ export const faultHistorySlice = createSlice({
     faultPageRequested(state) {
       if (state.nextCursor) state.pageStatus = 'loading';
     },
-    faultPageLoaded(state, { payload: page }: PayloadAction<FaultPage>) {
+    faultPageRead(state, { payload: page }: PayloadAction<FaultPage>) {
       clearedAdapter.addMany(state.clearedFaults, page.faults);
       state.nextCursor = page.nextCursor;
       state.pageStatus = 'ready';
@@ -85,7 +85,7 @@ export const faultHistorySlice = createSlice({
 
 export const {
   faultPageRequested,
-  faultPageLoaded,
+  faultPageRead,
   faultPageFailed,
   faultLookupRequested,
   faultLookupFinished,

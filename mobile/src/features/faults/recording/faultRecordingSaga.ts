@@ -21,7 +21,7 @@ import { applyPushedFault, applyStoredFaults, getTrackedFaults } from '../rules/
 import { createPushedFault, createReportedFaults } from './createFaults';
 import { isSaveDue, readStoredFaults, saveFaults, STORAGE_RETRY_MS } from './faultStorageSaga';
 import { commitUpdate } from './faultUpdateSaga';
-import { createRecorderState, type RecorderState } from './recorderState';
+import { createRecorderState, type FaultRecorderState } from './recorderState';
 
 const ACTION_TYPES = [
   frameReceived.type,
@@ -32,7 +32,7 @@ const ACTION_TYPES = [
 
 function* handleFrame(
   context: TruckContext,
-  state: RecorderState,
+  state: FaultRecorderState,
   frame: Frame,
 ): SagaGenerator<void> {
   if (!hasEngineData(frame)) return;
@@ -45,7 +45,7 @@ function* handleFrame(
 
 function* handlePushMessage(
   context: TruckContext,
-  state: RecorderState,
+  state: FaultRecorderState,
   message: PushMessage,
 ): SagaGenerator<void> {
   const nowMs = Date.now();
@@ -60,7 +60,7 @@ function* handlePushMessage(
 
 function* handleAction(
   context: TruckContext,
-  state: RecorderState,
+  state: FaultRecorderState,
   action: Action,
 ): SagaGenerator<void> {
   if (frameReceived.match(action)) {
@@ -74,7 +74,7 @@ function* handleAction(
   }
 }
 
-function* restoreFaults(context: TruckContext, state: RecorderState): SagaGenerator<void> {
+function* restoreFaults(context: TruckContext, state: FaultRecorderState): SagaGenerator<void> {
   const { faults, lastSounds } = yield* call(readStoredFaults, context);
   const nowMs = Date.now();
   state.lastSounds = { ...lastSounds, ...state.lastSounds };
@@ -82,7 +82,7 @@ function* restoreFaults(context: TruckContext, state: RecorderState): SagaGenera
   yield* put(activeFaultsChanged(getTrackedFaults(state.tracker)));
 }
 
-function* retryRestore(context: TruckContext, state: RecorderState): SagaGenerator<void> {
+function* retryRestore(context: TruckContext, state: FaultRecorderState): SagaGenerator<void> {
   while (true) {
     yield* waitForDuration(STORAGE_RETRY_MS);
     try {

@@ -9,7 +9,7 @@ import type { FaultEvent } from '../faultEvent';
 import { getActiveFaults, upsertFault } from '../faultRepository';
 import type { LastSounds } from '../rules/alertRules';
 import { getTrackedFaults } from '../rules/faultTracker';
-import type { RecorderState } from './recorderState';
+import type { FaultRecorderState } from './recorderState';
 
 const SAVE_INTERVAL_MS = MINUTE_MS;
 const DATA_TIMEOUT_MS = 5 * SECOND_MS;
@@ -38,7 +38,7 @@ export async function readStoredFaults({
 }
 
 /** Unsaved `lastSeen` values are written once a minute, and when engine data stops. */
-export function isSaveDue(state: RecorderState, nowMs: number): boolean {
+export function isSaveDue(state: FaultRecorderState, nowMs: number): boolean {
   const sinceAttemptMs = Math.abs(nowMs - state.saveAttemptedAtMs);
   if (sinceAttemptMs < STORAGE_RETRY_MS) return false;
   if (state.hasSaveFailed) return true;
@@ -51,7 +51,7 @@ export function isSaveDue(state: RecorderState, nowMs: number): boolean {
 /** Writes and queues every unsaved fault. After a failure they stay unsaved for the next attempt. */
 export function* saveFaults(
   { database, truck }: TruckContext,
-  state: RecorderState,
+  state: FaultRecorderState,
   { isUrgent }: { isUrgent: boolean },
 ): SagaGenerator<void> {
   const unsavedFaults = [...state.unsavedFaults.values()];

@@ -9,11 +9,11 @@ import { buildFaultNotification } from '../notifications/faultNotification';
 import { planAlerts } from '../rules/alertRules';
 import { getTrackedFaults, type FaultUpdate } from '../rules/faultTracker';
 import { saveFaults } from './faultStorageSaga';
-import type { RecorderState } from './recorderState';
+import type { FaultRecorderState } from './recorderState';
 
 /** A change of `lastSeen` alone reaches the store once a second, whatever the frame rate. */
 function* publishFaults(
-  state: RecorderState,
+  state: FaultRecorderState,
   update: FaultUpdate,
   nowMs: number,
 ): SagaGenerator<void> {
@@ -28,7 +28,7 @@ function* publishFaults(
 
 function* raiseAlerts(
   { services }: TruckContext,
-  state: RecorderState,
+  state: FaultRecorderState,
   update: FaultUpdate,
   nowMs: number,
 ): SagaGenerator<void> {
@@ -44,7 +44,7 @@ function* raiseAlerts(
 /** Shows, alerts and saves an update, in that order. It awaits neither SQLite nor a notification. */
 export function* commitUpdate(
   context: TruckContext,
-  state: RecorderState,
+  state: FaultRecorderState,
   update: FaultUpdate,
   nowMs: number,
 ): SagaGenerator<void> {

@@ -3,7 +3,7 @@ import type { LastSounds } from '../rules/alertRules';
 import { EMPTY_TRACKER, type FaultTracker } from '../rules/faultTracker';
 
 /** The working state of `recordFaults`. It changes with every frame, so it stays out of Redux. */
-export interface RecorderState {
+export interface FaultRecorderState {
   tracker: FaultTracker;
   lastSounds: LastSounds;
   /** The clock's second at which the store last received the active faults. */
@@ -14,7 +14,7 @@ export interface RecorderState {
   hasSaveFailed: boolean;
 }
 
-export function createRecorderState(): RecorderState {
+export function createRecorderState(): FaultRecorderState {
   return {
     tracker: EMPTY_TRACKER,
     lastSounds: {},

@@ -7,7 +7,7 @@ import type { BluetoothProblem } from '../linkSelectors';
 import { bluetoothSettingsRequested } from '../linkSlice';
 
 const ACTIONS = {
-  notAsked: { labelKey: 'link.setUp', createAction: permissionSetupOpened },
+  undetermined: { labelKey: 'link.setUp', createAction: permissionSetupOpened },
   denied: { labelKey: 'common.settings', createAction: appSettingsRequested },
   off: { labelKey: 'common.settings', createAction: bluetoothSettingsRequested },
 } as const;

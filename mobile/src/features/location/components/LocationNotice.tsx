@@ -11,7 +11,7 @@ import type { LocationProblem } from '../locationProblem';
 import { locationPermissionRequested } from '../locationSlice';
 
 const MESSAGE_KEYS: Record<LocationProblem, { title: MessageKey; hint?: MessageKey }> = {
-  unasked: { title: 'trips.map.unasked' },
+  undetermined: { title: 'trips.map.undetermined' },
   denied: { title: 'trips.map.locationOff' },
   servicesOff: { title: 'trips.map.locationOff', hint: 'trips.map.servicesOffHint' },
   approximate: { title: 'trips.map.approximate', hint: 'trips.map.approximateHint' },
@@ -22,7 +22,7 @@ export function LocationNotice({ problem }: { problem: LocationProblem }): React
   const { title, hint } = MESSAGE_KEYS[problem];
   // iOS lists a permission in Settings only after the app has asked for it.
   const action =
-    problem === 'unasked'
+    problem === 'undetermined'
       ? {
           label: formatMessage('trips.map.allow'),
           onPress: () => dispatch(locationPermissionRequested()),

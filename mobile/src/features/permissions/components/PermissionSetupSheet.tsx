@@ -12,7 +12,7 @@ import {
   selectPermissions,
   selectPermissionSetupStep,
 } from '../permissionsSlice';
-import { getUnaskedPermissions, type SetupPermission } from '../setupPermissions';
+import { getUndeterminedPermissions, type SetupPermission } from '../setupPermissions';
 
 const PERMISSION_ICONS: Record<SetupPermission, IconName> = {
   bluetooth: 'bluetooth',
@@ -24,7 +24,7 @@ function PermissionList(): ReactElement {
   const { colors } = useTheme();
   const statuses = useAppSelector(selectPermissions);
   // Fixed when the sheet opens, so that rows do not vanish as the driver answers each prompt.
-  const [names] = useState(() => getUnaskedPermissions(statuses));
+  const [names] = useState(() => getUndeterminedPermissions(statuses));
 
   return (
     <View style={styles.list}>

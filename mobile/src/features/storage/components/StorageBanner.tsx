@@ -15,8 +15,8 @@ export function StorageBanner(): ReactElement | null {
       isFullWidth
       tone="danger"
       icon="save-outline"
-      title={formatMessage(`sync.storage.${failure}.title`)}
-      message={formatMessage(`sync.storage.${failure}.message`)}
+      title={formatMessage(`storage.${failure}.title`)}
+      message={formatMessage(`storage.${failure}.message`)}
     />
   );
 }

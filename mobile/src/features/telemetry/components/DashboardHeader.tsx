@@ -20,7 +20,8 @@ function TruckHeading(): ReactElement | null {
   const truck = useVisibleSelector(selectAssignedTruck);
   if (!truck) return null;
 
-  const title = formatMessage('common.unitNumber', { unitNumber: truck.unitNumber });
+  const { unitNumber, year, make, model } = truck;
+  const title = formatMessage('common.unitNumber', { unitNumber });
   const titleWidth = title.length * TITLE_CHARACTER_WIDTH * fontScale;
   return (
     <View style={styles.heading}>
@@ -29,7 +30,7 @@ function TruckHeading(): ReactElement | null {
           {title}
         </Text>
         <Text variant="label" color="textSecondary" numberOfLines={1}>
-          {`${truck.year} ${truck.make} ${truck.model}`}
+          {formatMessage('common.truckModel', { year, make, model })}
         </Text>
       </View>
       <ConnectionBadge />

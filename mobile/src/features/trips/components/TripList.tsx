@@ -47,7 +47,7 @@ export function TripList({ history, onPressTrip }: TripListProps): ReactElement 
           {pageStatus === 'loading' && <LoadingView />}
           {pageStatus === 'error' && (
             <ErrorView
-              title={formatMessage('trips.history.pageError')}
+              title={formatMessage('trips.history.pageErrorTitle')}
               onRetry={() => dispatch(tripPageRequested())}
             />
           )}

@@ -5,7 +5,7 @@ import { saveRecords, type RecordKey } from '@/features/sync/saveRecords';
 import { MINUTE_MS } from '@/lib/time';
 import type { Database } from '@/services/database/Database';
 
-import type { RecorderState } from '../rules/recorderState';
+import type { TripRecorderState } from '../rules/recorderState';
 import type { Trip, TripPoint } from '../trip';
 import { insertTripPoint, upsertTrip } from '../tripRepository';
 import { endedTripSaved } from '../tripsSlice';
@@ -27,7 +27,7 @@ export class TripWriter {
   constructor(
     private readonly database: Database,
     private readonly truckId: string,
-    private savedState: RecorderState,
+    private savedState: TripRecorderState,
   ) {}
 
   addEndedTrip(trip: Trip): void {
@@ -38,7 +38,7 @@ export class TripWriter {
     this.points.push(...points);
   }
 
-  isWriteDue(state: RecorderState, nowMs: number): boolean {
+  isWriteDue(state: TripRecorderState, nowMs: number): boolean {
     const elapsedMs = Math.abs(nowMs - this.attemptedAtMs);
     if (this.hasFailed) return elapsedMs >= CHECKPOINT_INTERVAL_MS;
     if (this.endedTrips.length > 0 || this.points.length > 0) return true;
@@ -47,7 +47,11 @@ export class TripWriter {
   }
 
   /** Writes trips, points and `state` in one transaction, so that they agree after a restart. */
-  *writeChanges(state: RecorderState, activeTrip: Trip | null, nowMs: number): SagaGenerator<void> {
+  *writeChanges(
+    state: TripRecorderState,
+    activeTrip: Trip | null,
+    nowMs: number,
+  ): SagaGenerator<void> {
     // More can be added while the transaction runs.
     const endedTrips = this.endedTrips.slice();
     const points = this.points.slice(0, MAX_POINTS_PER_WRITE);

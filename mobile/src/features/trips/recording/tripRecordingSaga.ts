@@ -8,7 +8,7 @@ import { logError } from '@/lib/logError';
 
 import { extendRoute } from '../displayRoute';
 import { applyTripEvent } from '../rules/applyTripEvent';
-import type { RecorderState } from '../rules/recorderState';
+import type { TripRecorderState } from '../rules/recorderState';
 import type { TripEvent } from '../rules/tripEvent';
 import { getActiveTotals } from '../rules/tripProgress';
 import type { RoutePoint, Trip, TripTotals } from '../trip';
@@ -29,7 +29,7 @@ import { TripWriter } from './TripWriter';
 interface Recording {
   readonly context: TruckContext;
   readonly writer: TripWriter;
-  state: RecorderState;
+  state: TripRecorderState;
   /** The id of the active trip, or else of the next one. */
   tripId: string;
   writeTask?: Task;

@@ -6,14 +6,14 @@ import type { Position } from '@/lib/position';
 import { SECOND_MS } from '@/lib/time';
 import type { Database } from '@/services/database/Database';
 
-import type { RecorderState } from '../rules/recorderState';
+import type { TripRecorderState } from '../rules/recorderState';
 import type { Trip } from '../trip';
 import { getActiveTrip, getRoute, upsertTrip } from '../tripRepository';
 import { endedTripSaved, recordingRestoreFailed } from '../tripsSlice';
 import { getCheckpoint } from './checkpoint';
 
 interface StoredRecording {
-  state: RecorderState;
+  state: TripRecorderState;
   activeTrip: Trip | null;
   route: Position[];
 }

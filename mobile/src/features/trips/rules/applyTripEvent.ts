@@ -8,27 +8,27 @@ import type { RoutePoint, TripTotals } from '../trip';
 import { getFreshValue, isDrivingSpeed } from './activity';
 import { applyMetrics } from './applyMetrics';
 import { acceptsPositionAt, applyPosition } from './applyPosition';
-import type { RecorderState } from './recorderState';
+import type { TripRecorderState } from './recorderState';
 import { advanceClock } from './tripClock';
 import { hasTripTimedOut } from './tripEnd';
 import type { TripEvent } from './tripEvent';
 import { getEndedTotals, type TripProgress } from './tripProgress';
-import { createProgress, evaluateRun, isRunBroken } from './tripStart';
+import { createProgress, evaluateRun, isRunInterrupted } from './tripStart';
 
 export interface TripEventResult {
-  state: RecorderState;
+  state: TripRecorderState;
   /** The trip that the event ended. The same event may also have started the next one. */
   endedTotals?: TripTotals;
   /** New points of the trip in `state`. */
   points?: RoutePoint[];
 }
 
-function beginProgress(state: RecorderState, phoneTimeMs: number): TripProgress {
+function beginProgress(state: TripRecorderState, phoneTimeMs: number): TripProgress {
   const odometerKm = getFreshValue(state.odometer, phoneTimeMs);
   return createProgress(phoneTimeMs, state.lastEndedAtMs, odometerKm);
 }
 
-function applyFrame(previousState: RecorderState, frame: Frame): RecorderState {
+function applyFrame(previousState: TripRecorderState, frame: Frame): TripRecorderState {
   const { metrics, receivedAtMs } = frame;
   const state = { ...previousState };
   const gatewayPosition = getGatewayPosition(state.truckPosition, frame);
@@ -46,7 +46,7 @@ function applyFrame(previousState: RecorderState, frame: Frame): RecorderState {
   return state;
 }
 
-function applyFix(state: RecorderState, fix: GpsFix, phoneTimeMs: number): RecorderState {
+function applyFix(state: TripRecorderState, fix: GpsFix, phoneTimeMs: number): TripRecorderState {
   const timestampMs = Math.min(Math.round(fix.timestampMs), phoneTimeMs);
   if (!state.progress || !isUsableFix(fix) || !acceptsPositionAt(state.progress, timestampMs)) {
     return state;
@@ -63,7 +63,11 @@ function applyFix(state: RecorderState, fix: GpsFix, phoneTimeMs: number): Recor
   return { ...state, progress, truckPosition: { lat, lon, timestampMs, source: 'phone' } };
 }
 
-function endTrip(state: RecorderState, progress: TripProgress, endedAtMs: number): TripEventResult {
+function endTrip(
+  state: TripRecorderState,
+  progress: TripProgress,
+  endedAtMs: number,
+): TripEventResult {
   return {
     state: { ...state, progress: null, lastEndedAtMs: endedAtMs },
     endedTotals: getEndedTotals(progress, endedAtMs),
@@ -71,17 +75,17 @@ function endTrip(state: RecorderState, progress: TripProgress, endedAtMs: number
 }
 
 /** Advances to the time of `event`, and ends the run or trip that is over by then. */
-function applyEndRules(state: RecorderState, event: TripEvent): TripEventResult {
+function applyEndRules(state: TripRecorderState, event: TripEvent): TripEventResult {
   if (!state.progress) return { state };
 
   const progress = advanceClock(state.progress, event.phoneTimeMs);
-  if (isRunBroken(progress)) return { state: { ...state, progress: null } };
+  if (isRunInterrupted(progress)) return { state: { ...state, progress: null } };
   if (hasTripTimedOut(progress)) return endTrip(state, progress, progress.lastActiveAtMs);
   if (event.type === 'end' && progress.isConfirmed) return endTrip(state, progress, progress.nowMs);
   return { state: { ...state, progress } };
 }
 
-function applyInput(state: RecorderState, event: TripEvent): RecorderState {
+function applyInput(state: TripRecorderState, event: TripEvent): TripRecorderState {
   if (event.type === 'frame') return applyFrame(state, event.frame);
   if (event.type === 'fix') return applyFix(state, event.fix, event.phoneTimeMs);
   if (event.type !== 'start') return state;
@@ -92,7 +96,10 @@ function applyInput(state: RecorderState, event: TripEvent): RecorderState {
 }
 
 /** The entry point of the trip rules. Deadlines come first, since events can be hours apart. */
-export function applyTripEvent(previousState: RecorderState, event: TripEvent): TripEventResult {
+export function applyTripEvent(
+  previousState: TripRecorderState,
+  event: TripEvent,
+): TripEventResult {
   const { state: advancedState, endedTotals } = applyEndRules(previousState, event);
   const state = applyInput(advancedState, event);
 

@@ -4,7 +4,7 @@ import type { Sample } from '@/features/telemetry/samples';
 import type { TripProgress } from './tripProgress';
 
 /** All that the trip rules know about one truck. It is stored as JSON to survive a restart. */
-export interface RecorderState {
+export interface TripRecorderState {
   progress: TripProgress | null;
   truckPosition: TruckPosition | null;
   /** The latest odometer value, from which a trip can start. */
@@ -12,7 +12,7 @@ export interface RecorderState {
   lastEndedAtMs: number;
 }
 
-export const INITIAL_RECORDER_STATE: RecorderState = {
+export const INITIAL_RECORDER_STATE: TripRecorderState = {
   progress: null,
   truckPosition: null,
   lastEndedAtMs: 0,

@@ -4,6 +4,7 @@ import { getFreshValue, isDrivingSpeed } from './activity';
 import { applyOdometer, INITIAL_DISTANCE } from './distance';
 import type { TripProgress } from './tripProgress';
 
+/** A run is an uninterrupted period above `DRIVING_SPEED_KPH`. One this long starts a trip. */
 const RUN_DURATION_MS = 30_000;
 
 /** A previous trip that ended further in the future than this was dated by a wrong clock. */
@@ -37,16 +38,16 @@ export function createProgress(
   };
 }
 
-/** A frame without a speed does not break a run; a speed that has gone stale does. */
-export function isRunBroken({ isConfirmed, samples, nowMs }: TripProgress): boolean {
+/** A frame without a speed does not interrupt a run; a speed that has gone stale does. */
+export function isRunInterrupted({ isConfirmed, samples, nowMs }: TripProgress): boolean {
   return !isConfirmed && !isDrivingSpeed(getFreshValue(samples.speedKph, nowMs));
 }
 
-/** Confirms a run that has lasted 30 s, and returns null for one that is broken. */
+/** Confirms a run that has lasted 30 s, and returns null for one that is interrupted. */
 export function evaluateRun(progress: TripProgress): TripProgress | null {
   if (progress.isConfirmed) return progress;
 
   const speed = progress.samples.speedKph;
-  if (!speed || isRunBroken(progress)) return null;
+  if (!speed || isRunInterrupted(progress)) return null;
   return { ...progress, isConfirmed: speed.timestampMs - progress.startedAtMs >= RUN_DURATION_MS };
 }
