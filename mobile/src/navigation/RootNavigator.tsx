@@ -7,7 +7,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { SheetHost } from '@/components/ui';
-import { selectAssignedTruck } from '@/features/assignment/assignmentSlice';
+import { selectHasTruck } from '@/features/assignment/assignmentSlice';
 import { selectAuthStatus } from '@/features/auth/authSlice';
 import { FaultAlertOverlay } from '@/features/faults/components/FaultAlertOverlay';
 import { BackgroundLocationSheet } from '@/features/location/components/BackgroundLocationSheet';
@@ -45,7 +45,7 @@ export function RootNavigator(): ReactElement {
   const theme = useTheme();
   const isMotionReduced = useIsMotionReduced();
   const isSignedIn = useAppSelector((state) => selectAuthStatus(state) === 'signedIn');
-  const hasTruck = useAppSelector((state) => selectAssignedTruck(state) !== null);
+  const hasTruck = useAppSelector(selectHasTruck);
 
   return (
     <NavigationContainer theme={createNavigationTheme(theme)}>

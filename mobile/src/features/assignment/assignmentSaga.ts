@@ -13,7 +13,7 @@ import { formatMessage } from '@/i18n';
 import { consumeActions } from '@/lib/consumeActions';
 import { logError } from '@/lib/logError';
 import { MINUTE_MS } from '@/lib/time';
-import { toApiError } from '@/services/api/ApiError';
+import { toRequestFailure } from '@/services/api/ApiError';
 import type { LocalNotification } from '@/services/notifications/NotificationService';
 import { tryShowNotification } from '@/services/notifications/tryShowNotification';
 
@@ -76,8 +76,7 @@ function* checkAssignment(context: SessionContext): SagaGenerator<void> {
     yield* updateProfile(context, profile);
     yield* put(assignmentCheckFinished({ failure: null }));
   } catch (error) {
-    const { kind, retryAfterSec } = toApiError(error);
-    yield* put(assignmentCheckFinished({ failure: { kind, retryAfterSec } }));
+    yield* put(assignmentCheckFinished({ failure: toRequestFailure(error) }));
   }
 }
 

@@ -49,6 +49,7 @@ export const assignmentSlice = createSlice({
     selectAssignment: (state) => state,
     selectProfile: (state) => state.profile,
     selectAssignedTruck: (state) => state.profile?.truck ?? null,
+    selectHasTruck: (state) => Boolean(state.profile?.truck),
     selectHasTruckChanged: (state) => state.hasTruckChanged,
   },
 });
@@ -61,5 +62,10 @@ export const {
   truckChangeDismissed,
 } = assignmentSlice.actions;
 
-export const { selectAssignment, selectProfile, selectAssignedTruck, selectHasTruckChanged } =
-  assignmentSlice.selectors;
+export const {
+  selectAssignment,
+  selectProfile,
+  selectAssignedTruck,
+  selectHasTruck,
+  selectHasTruckChanged,
+} = assignmentSlice.selectors;

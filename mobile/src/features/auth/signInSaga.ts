@@ -2,7 +2,7 @@ import type { LoginRequest } from '@cabsight/contract';
 import { call, put, race, take, type SagaGenerator } from 'typed-redux-saga';
 
 import type { Services } from '@/app/Services';
-import { toApiError } from '@/services/api/ApiError';
+import { toRequestFailure } from '@/services/api/ApiError';
 import { postLogin } from '@/services/api/authApi';
 
 import { signInFailed, signInRequested } from './authSlice';
@@ -19,8 +19,7 @@ function* trySignIn(services: Services, credentials: LoginRequest): SagaGenerato
     yield* dismissExpiryNotification(services);
     return { account, tokens };
   } catch (error) {
-    const { kind, retryAfterSec } = toApiError(error);
-    yield* put(signInFailed({ kind, retryAfterSec }));
+    yield* put(signInFailed(toRequestFailure(error)));
     return null;
   }
 }

@@ -4,7 +4,11 @@ import { call, put, select, take, type SagaGenerator } from 'typed-redux-saga';
 
 import type { RootState } from '@/app/rootReducer';
 import type { SessionContext } from '@/app/sagaContext';
-import { profileApplied, selectAssignedTruck } from '@/features/assignment/assignmentSlice';
+import {
+  profileApplied,
+  selectAssignedTruck,
+  selectHasTruck,
+} from '@/features/assignment/assignmentSlice';
 import { appForegrounded, selectIsForeground } from '@/features/device/deviceSlice';
 import { permissionsRead } from '@/features/permissions/permissionsSlice';
 import { formatMessage } from '@/i18n';
@@ -31,8 +35,7 @@ function buildNotification(truck: Truck | null): ServiceNotification {
 /** Android starts a `connectedDevice` service only for a visible app that may use Bluetooth. */
 function selectShouldServiceRun(state: RootState): boolean {
   if (selectIsBackgroundServiceRunning(state)) return true;
-  const hasTruck = selectAssignedTruck(state) !== null;
-  return hasTruck && selectIsForeground(state) && selectHasBluetoothPermission(state);
+  return selectHasTruck(state) && selectIsForeground(state) && selectHasBluetoothPermission(state);
 }
 
 function* tryStartService(

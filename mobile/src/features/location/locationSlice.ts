@@ -2,6 +2,8 @@ import { createAction, type Action } from '@reduxjs/toolkit';
 
 import { truckReleased } from '@/features/assignment/assignmentSlice';
 import { frameReceived } from '@/features/link/linkSlice';
+import { isStale } from '@/features/telemetry/samples';
+import type { Position } from '@/lib/position';
 import type { GpsFix, TrackingStatus } from '@/services/location/LocationService';
 
 import { getGatewayPosition, type TruckPosition } from './truckPosition';
@@ -74,6 +76,13 @@ export const locationSlice = { reducerPath: 'location', reducer } as const;
 /** The truck's last known position, from the phone or else the gateway. */
 export function selectTruckPosition(state: StateWithLocation): TruckPosition | null {
   return state.location.truckPosition;
+}
+
+/** Returns the truck's coordinates, or null if they are stale at `nowMs`. */
+export function selectCurrentPosition(state: StateWithLocation, nowMs: number): Position | null {
+  const position = state.location.truckPosition;
+  if (!position || isStale(position.timestampMs, nowMs)) return null;
+  return { lat: position.lat, lon: position.lon };
 }
 
 export function selectTrackingStatus(state: StateWithLocation): TrackingStatus | null {

@@ -3,7 +3,7 @@ import { put, select, take, takeLeading, type SagaGenerator } from 'typed-redux-
 import type { RootState } from '@/app/rootReducer';
 import type { SessionContext } from '@/app/sagaContext';
 import type { Services } from '@/app/Services';
-import { profileApplied, selectAssignedTruck } from '@/features/assignment/assignmentSlice';
+import { profileApplied, selectHasTruck } from '@/features/assignment/assignmentSlice';
 import { appForegrounded, selectIsForeground } from '@/features/device/deviceSlice';
 
 import { requestPermission } from './permissionsSaga';
@@ -17,8 +17,7 @@ import {
 import { getUndeterminedPermissions } from './setupPermissions';
 
 function selectNeedsSetup(state: RootState): boolean {
-  const hasTruck = selectAssignedTruck(state) !== null;
-  return hasTruck && getUndeterminedPermissions(selectPermissions(state)).length > 0;
+  return selectHasTruck(state) && getUndeterminedPermissions(selectPermissions(state)).length > 0;
 }
 
 function* requestUndeterminedPermissions(services: Services): SagaGenerator<void> {

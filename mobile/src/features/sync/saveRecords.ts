@@ -7,8 +7,6 @@ import type { SqlExecutor } from '@/services/database/SqlConnection';
 import { enqueueRecord, getQueueCounts, type QueueCounts, type RecordKey } from './queueRepository';
 import { recordsQueued } from './syncSlice';
 
-export type { RecordKey };
-
 interface SaveOptions {
   write: (transaction: SqlExecutor) => Promise<unknown>;
   /** The written records to upload. */

@@ -11,7 +11,7 @@ import { HOUR_MS } from '@/lib/time';
 
 import { metricHistoryClosed, metricHistoryOpened, metricHistoryRead } from './metricHistorySlice';
 import { getMetricSeries } from './metricSeriesRepository';
-import { READING_INTERVAL_MS } from './readingSaga';
+import { READING_INTERVAL_MS } from './readingRepository';
 
 function* readLastHour({ database, truck }: TruckContext, metric: MetricName): SagaGenerator<void> {
   const toMs = Date.now();

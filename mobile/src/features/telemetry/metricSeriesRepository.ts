@@ -2,9 +2,11 @@ import type { MetricName } from '@cabsight/contract';
 
 import type { Database } from '@/services/database/Database';
 
+import { READING_INTERVAL_MS } from './readingRepository';
+
 const MAX_BUCKET_COUNT = 150;
 /** Two reading intervals, so that a late frame leaves no empty bucket. */
-const MIN_BUCKET_MS = 10_000;
+const MIN_BUCKET_MS = 2 * READING_INTERVAL_MS;
 
 interface MetricSeriesQuery {
   truckId: string;

@@ -2,6 +2,8 @@ import type { Metrics } from '@cabsight/contract';
 
 import type { SqlExecutor } from '@/services/database/SqlConnection';
 
+export const READING_INTERVAL_MS = 5_000;
+
 export interface Reading extends Metrics {
   id: string;
   truckId: string;

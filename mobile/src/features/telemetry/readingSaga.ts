@@ -3,15 +3,13 @@ import { fork, select, take, type SagaGenerator } from 'typed-redux-saga';
 import type { TruckContext } from '@/app/sagaContext';
 import { hasEngineData } from '@/features/link/frames/frame';
 import { frameReceived } from '@/features/link/linkSlice';
-import { selectTruckPosition } from '@/features/location/locationSlice';
+import { selectCurrentPosition } from '@/features/location/locationSlice';
 import { saveRecords } from '@/features/sync/saveRecords';
 import { createUuidSequence } from '@/lib/createUuidSequence';
 
-import { insertReading, type Reading } from './readingRepository';
-import { getCurrentMetrics, isStale } from './samples';
+import { insertReading, READING_INTERVAL_MS, type Reading } from './readingRepository';
+import { getCurrentMetrics } from './samples';
 import { selectLatestSamples } from './telemetrySlice';
-
-export const READING_INTERVAL_MS = 5_000;
 
 function* saveReading(
   { database, truck }: TruckContext,
@@ -19,8 +17,7 @@ function* saveReading(
   nowMs: number,
 ): SagaGenerator<void> {
   const samples = yield* select(selectLatestSamples);
-  const lastPosition = yield* select(selectTruckPosition);
-  const position = lastPosition && !isStale(lastPosition.timestampMs, nowMs) ? lastPosition : null;
+  const position = yield* select(selectCurrentPosition, nowMs);
 
   const reading: Reading = {
     id,

@@ -53,3 +53,8 @@ export function toApiError(error: unknown): ApiError {
     retryAfterSec > 0 ? retryAfterSec : null,
   );
 }
+
+export function toRequestFailure(error: unknown): RequestFailure {
+  const { kind, retryAfterSec } = toApiError(error);
+  return { kind, retryAfterSec };
+}

@@ -35,7 +35,10 @@ export function createBleGateway(uuids: GatewayUuids): TruckGateway {
   let lastConnection: BleConnection | undefined;
 
   // Creating the manager shows the iOS permission prompt, so it waits for its first use.
-  const getManager = (): BleManager => (manager ??= createManager());
+  function getManager(): BleManager {
+    manager ??= createManager();
+    return manager;
+  }
 
   return {
     permission: createBluetoothPermission(getManager),

@@ -7,6 +7,7 @@ import { joinPhrases } from '@/lib/joinPhrases';
 import { RADIUS, SPACING, TONE_COLORS, useTheme } from '@/theme';
 
 import { describeFault } from '../descriptions/describeFault';
+import { formatSeverity } from '../faultLabels';
 import type { FaultSummary } from '../faultSelectors';
 import { NotificationsOffBanner } from './NotificationsOffBanner';
 import { SEVERITY_STYLES } from './severityStyles';
@@ -32,7 +33,7 @@ export function FaultAlertCard({ summary, onOpen, onDismiss }: FaultAlertCardPro
 
   const { title } = describeFault(summary.spn, summary.fmi);
   const advice = formatMessage(`faults.severities.${summary.severity}.summary`);
-  const severityLabel = formatMessage(`faults.severities.${summary.severity}.label`);
+  const severityLabel = formatSeverity(summary.severity);
   const announcement = joinPhrases([severityLabel, title, advice]);
   const otherCount = summary.faultCount - 1;
   const otherFaults =

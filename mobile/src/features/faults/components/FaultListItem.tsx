@@ -9,7 +9,7 @@ import { RADIUS, SPACING, TONE_COLORS, useTheme } from '@/theme';
 
 import { describeFault } from '../descriptions/describeFault';
 import type { FaultEvent } from '../faultEvent';
-import { formatFaultCode } from '../faultLabels';
+import { formatFaultCode, formatSeverity } from '../faultLabels';
 import { SEVERITY_STYLES } from './severityStyles';
 import { useIsTextLarge } from './useIsTextLarge';
 
@@ -30,7 +30,7 @@ export const FaultListItem = memo(function FaultListItem({
   const isActive = fault.state === 'active';
 
   const { title } = describeFault(fault.spn, fault.fmi);
-  const severityLabel = formatMessage(`faults.severities.${fault.severity}.label`);
+  const severityLabel = formatSeverity(fault.severity);
   const clearedLabel = isActive ? null : formatMessage('faults.states.cleared');
   const time = formatDayAndTime(fault.firstSeen);
   const code = formatFaultCode(fault);

@@ -2,8 +2,8 @@ import { select, type SagaGenerator } from 'typed-redux-saga';
 
 import type { TruckContext } from '@/app/sagaContext';
 import type { TroubleCode } from '@/features/link/frames/frame';
-import { selectTruckPosition } from '@/features/location/locationSlice';
-import { getCurrentMetrics, isStale } from '@/features/telemetry/samples';
+import { selectCurrentPosition } from '@/features/location/locationSlice';
+import { getCurrentMetrics } from '@/features/telemetry/samples';
 import { selectLatestSamples } from '@/features/telemetry/telemetrySlice';
 
 import { describeFault } from '../descriptions/describeFault';
@@ -43,13 +43,12 @@ export function* createReportedFaults(
   if (reports.length === 0) return [];
 
   const samples = yield* select(selectLatestSamples);
-  const position = yield* select(selectTruckPosition);
-  const isPositionCurrent = position !== null && !isStale(position.timestampMs, nowMs);
+  const position = yield* select(selectCurrentPosition, nowMs);
   const freezeFrame: FreezeFrame = {
     unitNumber: context.truck.unitNumber,
     vin: context.truck.vin,
     metrics: getCurrentMetrics(samples, nowMs),
-    position: isPositionCurrent ? { lat: position.lat, lon: position.lon } : null,
+    position,
   };
   return reports.map((report) => ({ ...createFault(context, report, nowMs), freezeFrame }));
 }

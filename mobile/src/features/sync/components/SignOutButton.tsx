@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { Button, Sheet } from '@/components/ui';
 import { selectIsSigningOut, signOutRequested } from '@/features/auth/authSlice';
-import { selectActiveTrip } from '@/features/trips/tripsSlice';
+import { selectIsTripActive } from '@/features/trips/tripsSlice';
 import { useAppDispatch, useVisibleSelector } from '@/hooks';
 import { formatMessage } from '@/i18n';
 
@@ -13,7 +13,7 @@ import { SignOutConfirmation } from './SignOutConfirmation';
 export function SignOutButton(): ReactElement {
   const dispatch = useAppDispatch();
   const hasUnsyncedItems = useVisibleSelector((state) => selectUnsyncedCount(state) > 0);
-  const hasActiveTrip = useVisibleSelector((state) => selectActiveTrip(state) !== null);
+  const isTripActive = useVisibleSelector(selectIsTripActive);
   const isSigningOut = useVisibleSelector(selectIsSigningOut);
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -23,7 +23,7 @@ export function SignOutButton(): ReactElement {
   }
 
   function handlePress(): void {
-    if (hasUnsyncedItems || hasActiveTrip) setIsConfirming(true);
+    if (hasUnsyncedItems || isTripActive) setIsConfirming(true);
     else signOut();
   }
 
@@ -46,7 +46,7 @@ export function SignOutButton(): ReactElement {
         onClose={closeSheet}
       >
         <SignOutConfirmation
-          hasActiveTrip={hasActiveTrip}
+          isTripActive={isTripActive}
           onConfirm={signOut}
           onCancel={closeSheet}
         />

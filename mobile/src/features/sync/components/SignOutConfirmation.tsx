@@ -10,14 +10,14 @@ import { SyncButton } from './SyncButton';
 import { SyncSummary } from './SyncSummary';
 
 interface SignOutConfirmationProps {
-  hasActiveTrip: boolean;
+  isTripActive: boolean;
   onConfirm: () => void;
   onCancel: () => void;
 }
 
 /** The content of the sign-out sheet. It follows the queue, so the driver sees Sync first work. */
 export function SignOutConfirmation({
-  hasActiveTrip,
+  isTripActive,
   onConfirm,
   onCancel,
 }: SignOutConfirmationProps): ReactElement {
@@ -40,7 +40,7 @@ export function SignOutConfirmation({
         />
       )}
       {condition !== 'pending' && <SyncSummary isTitleOnly />}
-      {hasActiveTrip && (
+      {isTripActive && (
         <Banner
           tone="info"
           icon="flag-outline"

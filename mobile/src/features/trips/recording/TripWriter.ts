@@ -1,7 +1,8 @@
 import { formatTripPointId } from '@cabsight/contract';
 import { put, type SagaGenerator } from 'typed-redux-saga';
 
-import { saveRecords, type RecordKey } from '@/features/sync/saveRecords';
+import type { RecordKey } from '@/features/sync/queueRepository';
+import { saveRecords } from '@/features/sync/saveRecords';
 import { MINUTE_MS } from '@/lib/time';
 import type { Database } from '@/services/database/Database';
 
