@@ -20,15 +20,16 @@ export function verifyLogin(
   login: LoginRequest,
   address: string,
 ): Promise<Account | null> {
-  const attempt = {
-    fleetId: normalizeLoginName(login.fleetId),
-    username: normalizeLoginName(login.username),
-    address,
-  };
   return enqueueLogin(async () => {
-    await throttle.assertAllowed(attempt);
     const account = await findActiveAccount(database, login.fleetId, login.username);
-    const isPasswordCorrect = await verifyPassword(login.password, account?.passwordHash ?? null);
+    const attempt = {
+      fleetId: normalizeLoginName(login.fleetId),
+      username: normalizeLoginName(login.username),
+      storedPasswordHash: account?.passwordHash ?? null,
+      address,
+    };
+    await throttle.assertAllowed(attempt);
+    const isPasswordCorrect = await verifyPassword(login.password, attempt.storedPasswordHash);
     if (!account || !isPasswordCorrect) {
       await throttle.recordFailure(attempt);
       return null;

@@ -9,6 +9,8 @@ import { ApiError } from '../http/errors';
 export interface LoginAttempt {
   fleetId: string;
   username: string;
+  /** Part of a username's counter keys, so that a new password starts with no failures. */
+  storedPasswordHash: string | null;
   address: string;
 }
 
@@ -27,9 +29,15 @@ interface FailureLimit {
 const WINDOW_SEC = 15 * 60;
 
 /** Blocks neither a colleague at the same address nor the same driver at another. */
-const CLIENT_LIMIT: FailureLimit = { fields: ['fleetId', 'username', 'address'], maxFailures: 10 };
+const CLIENT_LIMIT: FailureLimit = {
+  fields: ['fleetId', 'username', 'storedPasswordHash', 'address'],
+  maxFailures: 10,
+};
 /** Against guessing one password from many addresses. */
-const ACCOUNT_LIMIT: FailureLimit = { fields: ['fleetId', 'username'], maxFailures: 30 };
+const ACCOUNT_LIMIT: FailureLimit = {
+  fields: ['fleetId', 'username', 'storedPasswordHash'],
+  maxFailures: 30,
+};
 /** Against trying many usernames; far above what a depot's drivers mistype. */
 const ADDRESS_LIMIT: FailureLimit = { fields: ['fleetId', 'address'], maxFailures: 2_000 };
 

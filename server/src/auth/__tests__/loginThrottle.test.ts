@@ -1,3 +1,4 @@
+import { buildDriver, PASSWORD } from '../../__tests__/support/builders';
 import { createTestApp, database } from '../../__tests__/support/testApp';
 import { createFleetWithDriver } from '../../__tests__/support/testFleet';
 import { createLoginThrottle } from '../loginThrottle';
@@ -16,6 +17,10 @@ function runConcurrently(count, operation) {
 
 function failLogins(count, overrides = {}, options = {}) {
   return runConcurrently(count, () => fleet.logIn({ password: 'wrong', ...overrides }, options));
+}
+
+function putPassword(password) {
+  return fleet.put('/fleet/drivers/driver-1', buildDriver(1, { password }));
 }
 
 it.each([
@@ -102,6 +107,25 @@ it('throttles an account after 30 failures from different addresses', async () =
   expect((await fleet.logIn()).status).toBe(429);
 });
 
+it.each([
+  ["the driver's address", ['192.0.2.1']],
+  ['three other addresses', ['198.51.100.1', '198.51.100.2', '198.51.100.3']],
+])('accepts a new password at once after 10 failures from %s', async (_, addresses) => {
+  await Promise.all(addresses.map((address) => failLogins(10, {}, { address })));
+
+  await putPassword('a new password');
+
+  expect((await fleet.logIn({ password: 'a new password' })).status).toBe(200);
+});
+
+it('keeps the failures when the fleet repeats the same password', async () => {
+  await failLogins(10);
+
+  await putPassword(PASSWORD);
+
+  expect((await fleet.logIn()).status).toBe(429);
+});
+
 it('throttles an address after 2,000 failures for different usernames', async () => {
   await database.runTransaction(async (transaction) => {
     const throttle = createLoginThrottle(transaction);
@@ -109,6 +133,7 @@ it('throttles an address after 2,000 failures for different usernames', async ()
       await throttle.recordFailure({
         fleetId: fleet.id.toLowerCase(),
         username: `guess${index}`,
+        storedPasswordHash: null,
         address: '192.0.2.1',
       });
     }
