@@ -11,10 +11,11 @@ import { createFaultRoutes } from './faults/routes';
 import { createFeedRoutes } from './feed/routes';
 import { requireApiKey } from './fleets/requireApiKey';
 import { createHealthRoutes } from './health/routes';
-import { limitBodySize } from './http/body';
+import { limitBodySize, requireUtf8Body } from './http/body';
 import { ApiError, respondWithError } from './http/errors';
 import { serveOpenApiDocument } from './http/openApi';
 import { logRequests } from './http/requestLog';
+import { requireUtf8Url } from './http/requireUtf8Url';
 import { createRouter, type Router } from './http/router';
 import { createProfileRoutes } from './profile/routes';
 import { createReadingRoutes } from './readings/routes';
@@ -60,10 +61,11 @@ export function createApp(options: AppOptions): Router {
   app.use(logRequests(logger), ...middleware);
   app.use(methodNotAllowed({ app, onMethodNotAllowed: respondMethodNotAllowed }));
 
-  app.use('/auth/*', preventCaching, limitBodySize(MAX_BODY_BYTES));
+  const bodyChecks = [limitBodySize(MAX_BODY_BYTES), requireUtf8Body];
+  app.use('/auth/*', preventCaching, ...bodyChecks);
   app.use('/me', preventCaching, requireDriver(database, tokens));
   app.use('/sync/*', requireDriver(database, tokens));
-  app.use('/fleet/*', preventCaching, requireApiKey(database), limitBodySize(MAX_BODY_BYTES));
+  app.use('/fleet/*', preventCaching, requireApiKey(database), requireUtf8Url, ...bodyChecks);
 
   app.route('/', createAuthRoutes(database, tokens, isBehindProxy));
   app.route('/', createProfileRoutes(database));
