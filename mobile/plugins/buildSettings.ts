@@ -10,7 +10,7 @@ const UUID_PATTERN = /^([0-9a-f]{4}|[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12})$/
 
 type Environment = Record<string, string | undefined>;
 
-export interface BuildSettings {
+interface BuildSettings {
   isDevelopment: boolean;
   /** Empty only in a development build, whose entry point may bring its own. */
   apiUrl: string;

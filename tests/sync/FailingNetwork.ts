@@ -21,7 +21,6 @@ function buildStatusError(request, status, headers?) {
 /** Stands between the app and the real server, and gives each request the next of `outcomes`. */
 export class FailingNetwork {
   requests = new RequestTracker();
-  appliedKinds = [];
   /** The requests that timed out on the phone, and have yet to reach the server. */
   lateRequestCount = 0;
   private usedTokens = new Set();
@@ -36,7 +35,6 @@ export class FailingNetwork {
 
   adapter = (request) => {
     const outcome = this.outcomes.shift() ?? { kind: 'deliver' };
-    this.appliedKinds.push(outcome.kind);
     return this.applyOutcome(request, outcome);
   };
 

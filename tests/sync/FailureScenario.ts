@@ -36,10 +36,6 @@ export class FailureScenario {
     this.app = new KillableApp({ baseURL: server.url, adapter: this.network.adapter });
   }
 
-  get appliedKinds() {
-    return [...this.events.map((event) => event.kind), ...this.network.appliedKinds];
-  }
-
   async driveWithFailures() {
     for (const event of this.events) {
       await this.advanceOneSecond();

@@ -5,7 +5,7 @@ const KPA_PER_PSI = 6.894757;
 
 type StoredUnit = 'kph' | 'km' | 'celsius' | 'kpa' | 'rpm' | 'percent' | 'hours';
 
-export interface DisplayUnit {
+interface DisplayUnit {
   name: StoredUnit | 'mph' | 'mi' | 'fahrenheit' | 'psi';
   convertValue: (storedValue: number) => number;
 }

@@ -54,7 +54,7 @@ export const HEADER_COLORS: Colors = {
 
 export type Tone = 'neutral' | 'info' | 'success' | 'warning' | 'danger';
 
-export interface ColorPair {
+interface ColorPair {
   foreground: ColorName;
   background: ColorName;
 }

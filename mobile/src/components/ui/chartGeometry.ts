@@ -1,4 +1,4 @@
-export interface AxisRange {
+interface AxisRange {
   min: number;
   max: number;
 }

@@ -5,7 +5,7 @@ import { describeFault } from './descriptions/describeFault';
 import type { FaultCode, FaultEvent, FreezeFrame } from './faultEvent';
 import { isEscalated } from './rules/escalation';
 
-export const FAULT_PAGE_SIZE = 50;
+const FAULT_PAGE_SIZE = 50;
 
 /** The last fault of the previous page. */
 export type FaultCursor = Pick<FaultEvent, 'firstSeen' | 'id'>;

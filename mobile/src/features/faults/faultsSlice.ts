@@ -6,7 +6,7 @@ import type { PushMessage } from '@/services/push/PushGateway';
 import { compareBySeverity, type FaultEvent } from './faultEvent';
 
 /** `faultId` is null if the notification's fault is not in this driver's database. */
-export interface NotificationTap {
+interface NotificationTap {
   faultId: string | null;
 }
 

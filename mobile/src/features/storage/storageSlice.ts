@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export type WriteFailure = 'newerSchema' | 'unwritable';
+type WriteFailure = 'newerSchema' | 'unwritable';
 
 interface StorageState {
   /** Why writes are failing, or null if they are not. */

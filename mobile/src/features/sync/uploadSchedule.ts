@@ -30,7 +30,7 @@ export const UPLOAD_TRIGGERS = [
 ];
 
 /** The next upload is due `delayMs` after `sinceMs`. */
-export interface UploadSchedule {
+interface UploadSchedule {
   sinceMs: number;
   delayMs: number;
   backoff: Backoff | null;

@@ -13,7 +13,7 @@ import { FIRST_PAGE_CURSOR, type FaultCursor, type FaultPage } from '../faultRep
 import { faultsCleared } from '../faultsSlice';
 
 /** `data` is null if no fault has the requested id. */
-export type FaultLookup = Loadable<FaultEvent | null>;
+type FaultLookup = Loadable<FaultEvent | null>;
 
 interface FaultHistoryState {
   /** The pages read so far, and the faults that cleared since the truck was assigned. */

@@ -14,7 +14,7 @@ export interface Point {
   y: number;
 }
 
-export interface Bounds {
+interface Bounds {
   center: Position;
   latSpan: number;
   lonSpan: number;

@@ -8,7 +8,7 @@ export interface TripDay {
   trips: Trip[];
 }
 
-export interface TripSum {
+interface TripSum {
   tripCount: number;
   distanceKm: number;
   durationSec: number;

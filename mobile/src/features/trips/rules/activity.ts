@@ -1,7 +1,7 @@
 import { isStale, type Sample, type Samples } from '@/features/telemetry/samples';
 
 /** Above this speed a truck is driving; at or below it, it is maneuvering or parked. */
-export const DRIVING_SPEED_KPH = 8;
+const DRIVING_SPEED_KPH = 8;
 
 /**
  * - `moving`, `idling`, `engineOff`: the gateway reports a speed.

@@ -15,7 +15,7 @@ import type { TripEvent } from './tripEvent';
 import { getEndedTotals, type TripProgress } from './tripProgress';
 import { createProgress, evaluateRun, isRunInterrupted } from './tripStart';
 
-export interface TripEventResult {
+interface TripEventResult {
   state: TripRecorderState;
   /** The trip that the event ended. The same event may also have started the next one. */
   endedTotals?: TripTotals;
