@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import { Client, DatabaseError, escapeIdentifier } from 'pg';
+import { Client, DatabaseError, escapeIdentifier, type QueryResult } from 'pg';
 
 import { CommandError } from '../node/runCommand';
 import {
@@ -26,14 +26,14 @@ function describeFailure(databaseUrl: string, error: unknown): string {
   return `${server} refused: ${error.message}. Create the role as README.md shows, or set DATABASE_URL.`;
 }
 
-async function runStatement(databaseUrl: string, sql: string): Promise<void> {
+async function runStatement(databaseUrl: string, sql: string): Promise<QueryResult> {
   const client = new Client({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
   try {
     await client.connect();
-    await client.query(sql);
+    return await client.query(sql);
   } finally {
     await client.end();
   }
@@ -64,6 +64,16 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
     if (!isMissing) throw new CommandError(describeFailure(databaseUrl, error));
     await createDatabase(databaseUrl);
   }
+}
+
+/** Since PostgreSQL 15, only a database's owner has this privilege by default. */
+export async function assertCanCreateTables(databaseUrl: string): Promise<void> {
+  const sql = "SELECT has_schema_privilege('public', 'CREATE') AS can_create";
+  const { rows } = await runStatement(databaseUrl, sql);
+  if (rows[0].can_create) return;
+  throw new CommandError(
+    `The role cannot create tables in ${removePassword(databaseUrl)}. Make it the database's owner, or set DATABASE_URL.`,
+  );
 }
 
 /** Creates an empty database with a random name beside the development one, and returns its URL. */

@@ -4,9 +4,15 @@ import { CommandError } from '../node/runCommand';
 
 const DEFAULT_DATABASE_URL = 'postgres://cabsight:cabsight@localhost:5432/cabsight';
 
+/** `URL` rejects `postgres://USER@/NAME?host=SOCKET_DIRECTORY`. pg prefers `host` to the hostname. */
+function addMissingHostname(databaseUrl: string): string {
+  const hasHostParameter = /[?&]host=/.test(databaseUrl);
+  return hasHostParameter ? databaseUrl.replace('@/', '@localhost/') : databaseUrl;
+}
+
 /** The development database. Tests create their own databases on the same server. */
 export function getDatabaseUrl(): string {
-  const databaseUrl = process.env.DATABASE_URL?.trim() || DEFAULT_DATABASE_URL;
+  const databaseUrl = addMissingHostname(process.env.DATABASE_URL?.trim() || DEFAULT_DATABASE_URL);
   const isPostgresUrl = /^postgres(ql)?:\/\//.test(databaseUrl) && URL.canParse(databaseUrl);
   if (!isPostgresUrl || getDatabaseName(databaseUrl) === '') {
     throw new CommandError(

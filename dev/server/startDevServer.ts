@@ -8,7 +8,7 @@ import {
 } from '@cabsight/server';
 import { cors } from 'hono/cors';
 
-import { createDatabaseIfMissing } from '../database/databaseAdmin';
+import { assertCanCreateTables, createDatabaseIfMissing } from '../database/databaseAdmin';
 import { getDatabaseUrl } from '../database/databaseUrl';
 import { seedDatabase } from './seedDatabase';
 
@@ -23,6 +23,7 @@ export async function startDevServer(port: number, previewPort: number): Promise
   const databaseUrl = getDatabaseUrl();
   const logger = createLogger('warn');
   await createDatabaseIfMissing(databaseUrl);
+  await assertCanCreateTables(databaseUrl);
   await applyMigrations(databaseUrl, logger);
 
   const database = openDatabase(databaseUrl, logger);
