@@ -39,6 +39,8 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // A worker with a larger heap can take over 500 ms to exit, which Jest reports as a leak.
+  workerIdleMemoryLimit: '512MB',
   projects: [
     {
       ...nodePreset,
