@@ -22,13 +22,11 @@ import { writeCertificate } from './writeCertificate';
 
 /** The production server entry as a child process, over TLS, on a seeded database of its own. */
 export class TestServer {
-  /** Changes at each `start`. `http` and `fleetApi` follow it. */
+  /** Changes at each `start`. `http` follows it. */
   url;
   environment;
   /** An `HttpConfig` that trusts only this server's certificate. */
   http;
-  /** An axios client with the seed fleet's API key. */
-  fleetApi;
   private directory;
   private child;
 
@@ -60,11 +58,7 @@ export class TestServer {
       baseURL: this.url,
       adapter: (request) => sendRequest({ ...request, baseURL: this.url }),
     };
-    this.fleetApi = createAxiosClient({
-      ...this.http,
-      headers: { Authorization: `Bearer ${apiKey}` },
-    });
-    await this.seedFleet();
+    await this.seedFleet(apiKey);
   }
 
   async tearDown() {
@@ -84,7 +78,7 @@ export class TestServer {
     this.url = `https://127.0.0.1:${port}`;
   }
 
-  async stop(signal = 'SIGTERM') {
+  async stop(signal) {
     if (this.child) await stopProcess(this.child, signal);
   }
 
@@ -112,12 +106,16 @@ export class TestServer {
     return stdout;
   }
 
-  private async seedFleet() {
-    await this.fleetApi.put(`/fleet/trucks/${SEED_TRUCK.id}`, SEED_TRUCK);
+  private async seedFleet(apiKey) {
+    const fleetApi = createAxiosClient({
+      ...this.http,
+      headers: { Authorization: `Bearer ${apiKey}` },
+    });
+    await fleetApi.put(`/fleet/trucks/${SEED_TRUCK.id}`, SEED_TRUCK);
     for (const { id, ...driver } of [DRIVER_WITH_TRUCK, DRIVER_WITHOUT_TRUCK]) {
-      await this.fleetApi.put(`/fleet/drivers/${id}`, { ...driver, password: SEED_PASSWORD });
+      await fleetApi.put(`/fleet/drivers/${id}`, { ...driver, password: SEED_PASSWORD });
     }
-    await this.fleetApi.put(`/fleet/drivers/${DRIVER_WITH_TRUCK.id}/assignment`, {
+    await fleetApi.put(`/fleet/drivers/${DRIVER_WITH_TRUCK.id}/assignment`, {
       truckId: SEED_TRUCK.id,
     });
   }
