@@ -16,11 +16,13 @@ function describeControl({ type, props }) {
   };
 }
 
-it.each(SCREEN_STATES)('gives each control of $name a role and a label', async (screenState) => {
-  await openScreenState(screenState);
+describe.each(['role', 'label'])('the accessibility %s', (property) => {
+  it.each(SCREEN_STATES)('is set on each control of $name', async (screenState) => {
+    await openScreenState(screenState);
 
-  const controls = screen.root.findAll(isControl).map(describeControl);
+    const controls = screen.root.findAll(isControl).map(describeControl);
 
-  expect(controls).not.toEqual([]);
-  expect(controls.filter(({ role, label }) => !role || !label)).toEqual([]);
+    expect(controls).not.toEqual([]);
+    expect(controls.filter((control) => !control[property])).toEqual([]);
+  });
 });

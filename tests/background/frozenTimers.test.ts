@@ -1,9 +1,10 @@
-import { selectActiveTrip } from '@/features/trips/tripsSlice';
-import { HOUR_MS } from '@/lib/time';
 import { TestApp } from '@tests/support/TestApp';
 
-const DRIVING = { spd: 60, rpm: 1400, dtc: [] };
-const LOW_OIL_PRESSURE = { spn: 100, fmi: 1, sa: 0, oc: 1 };
+import { CRITICAL_DTC } from '@/features/faults/__tests__/faultFixtures';
+import { selectActiveTrip } from '@/features/trips/tripsSlice';
+import { HOUR_MS } from '@/lib/time';
+
+const DRIVING_FRAME = { spd: 60, rpm: 1400, dtc: [] };
 
 let app;
 
@@ -52,25 +53,25 @@ describe.each([
     });
 
     it('start a trip', async () => {
-      await sendFramesWithoutTimers(35, DRIVING);
+      await sendFramesWithoutTimers(35, DRIVING_FRAME);
 
       expect(app.selectState(selectActiveTrip)).toMatchObject({ state: 'active' });
     });
 
     it('store a reading every 5 s', async () => {
-      await sendFramesWithoutTimers(35, DRIVING);
+      await sendFramesWithoutTimers(35, DRIVING_FRAME);
 
       expect(app.getRows('SELECT id FROM readings WHERE speedKph = 60')).toHaveLength(7);
     });
 
     it('alert on a critical fault', async () => {
-      await sendFramesWithoutTimers(1, { ...DRIVING, dtc: [LOW_OIL_PRESSURE] });
+      await sendFramesWithoutTimers(1, { ...DRIVING_FRAME, dtc: [CRITICAL_DTC] });
 
       expect(app.services.notifications.shown.value).toMatchObject([{ channel: 'criticalFault' }]);
     });
 
     it('upload a fault', async () => {
-      await sendFramesWithoutTimers(2, { ...DRIVING, dtc: [LOW_OIL_PRESSURE] });
+      await sendFramesWithoutTimers(2, { ...DRIVING_FRAME, dtc: [CRITICAL_DTC] });
 
       expect(getUploadedPayloads('fault')).toMatchObject([{ spn: 100, fmi: 1 }]);
     });

@@ -18,7 +18,7 @@ function buildStatusError(request, status, headers?) {
   return new AxiosError(`Status ${status}`, undefined, request, undefined, response);
 }
 
-/** Stands between the app and the real server, and gives each request the next of `outcomes`. */
+/** A proxy for the real server that gives each request the next of `outcomes`. */
 export class FailingNetwork {
   requests = new RequestTracker();
   /** The requests that timed out on the phone, and have yet to reach the server. */

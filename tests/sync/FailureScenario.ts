@@ -98,7 +98,10 @@ export class FailureScenario {
       idle: () => (this.mode = 'idle'),
       startTrip: () => store.dispatch(tripStartRequested()),
       endTrip: () => store.dispatch(tripEndRequested()),
-      toggleFault: () => this.faultCodes.delete(faultCode) || this.faultCodes.add(faultCode),
+      toggleFault: () => {
+        if (this.faultCodes.has(faultCode)) this.faultCodes.delete(faultCode);
+        else this.faultCodes.add(faultCode);
+      },
       goOffline: () => app.services.network.isOnline.emit(false),
       goOnline: () => app.services.network.isOnline.emit(true),
       syncNow: () => store.dispatch(syncRequested()),

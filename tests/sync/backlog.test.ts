@@ -1,7 +1,9 @@
-import { syncRequested } from '@/features/sync/syncSlice';
-
 import { RequestTracker } from '@dev/node/RequestTracker';
 import { DRIVER_WITH_TRUCK } from '@dev/seedData';
+
+import { CRITICAL_DTC } from '@/features/faults/__tests__/faultFixtures';
+import { syncRequested } from '@/features/sync/syncSlice';
+
 import { TestApp } from '../support/TestApp';
 import { setUpTestServer } from '../support/TestServer';
 import { deleteServerRecords, getPhoneRecords, getServerRecords } from './compareRecords';
@@ -19,7 +21,7 @@ async function drainBacklog() {
   async function sendRequest(request) {
     if (request.url === '/sync/batch') {
       batches.push(JSON.parse(request.data).items);
-      if (batches.length === 3) await app.sendFrame({ dtc: [{ spn: 100, fmi: 1, sa: 0, oc: 1 }] });
+      if (batches.length === 3) await app.sendFrame({ dtc: [CRITICAL_DTC] });
     }
     return server.http.adapter(request);
   }

@@ -8,7 +8,7 @@ import { DRIVER_WITH_TRUCK, SEED_TRUCK } from '@dev/seedData';
 // Each function writes to a better-sqlite3 `file` as the app would have: a record is queued unless
 // it is `synced`.
 
-function insertRows(file: Sqlite.Database, table: string, rows: object[]) {
+export function insertRows(file: Sqlite.Database, table: string, rows: object[]) {
   if (!rows[0]) return;
   const columns = Object.keys(rows[0]);
   const statement = file.prepare(

@@ -1,8 +1,8 @@
-import { DRIVER_WITH_TRUCK, DRIVER_WITHOUT_TRUCK, SEED_TRUCK } from '@dev/seedData';
+import { DRIVER_WITHOUT_TRUCK, SEED_TRUCK } from '@dev/seedData';
 import { screen } from '@testing-library/react-native';
 import { RenderedApp } from '@tests/support/RenderedApp';
 
-import { assignmentCheckRequested } from '@/features/assignment/assignmentSlice';
+import { assignTruck } from '@/features/assignment/__tests__/assignmentFixtures';
 
 it('shows progress until the server answers', async () => {
   const app = new RenderedApp();
@@ -44,9 +44,8 @@ it.each([
   ['Your fleet assigned you Unit 5120.', { ...SEED_TRUCK, id: 'truck-5120', unitNumber: '5120' }],
 ])('shows "%s" after that assignment change', async (expectedText, truck) => {
   const app = await new RenderedApp().start();
-  app.server.trucksByDriverId.set(DRIVER_WITH_TRUCK.id, truck);
 
-  await app.dispatch(assignmentCheckRequested());
+  await assignTruck(app, truck);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });

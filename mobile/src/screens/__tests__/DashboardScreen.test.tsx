@@ -1,7 +1,8 @@
 import { screen, within } from '@testing-library/react-native';
-
-import { LIGHT_COLORS } from '@/theme/colors';
 import { RenderedApp } from '@tests/support/RenderedApp';
+
+import { ALL_METRIC_FIELDS } from '@/features/link/__tests__/frameFixtures';
+import { LIGHT_COLORS } from '@/theme/colors';
 
 let app;
 
@@ -14,20 +15,7 @@ function getTile(label) {
 }
 
 it('reads each of the 13 tiles as one phrase', async () => {
-  await app.sendFrames(1, {
-    spd: 82.5,
-    rpm: 1450,
-    fuel: 61.2,
-    def: 74,
-    load: 38,
-    clt: 88,
-    oilT: 97,
-    oilP: 310,
-    boost: 140,
-    air: 820,
-    odo: 412305.4,
-    hrs: 9120.6,
-  });
+  await app.sendFrames(1, { ...ALL_METRIC_FIELDS, iat: undefined });
 
   const tiles = screen.getAllByHintText('Shows the last hour');
 

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { DRIVER_WITH_TRUCK, SEED_TRUCK } from '@dev/seedData';
+import { SEED_TRUCK } from '@dev/seedData';
 import { RenderedApp } from '@tests/support/RenderedApp';
 
-import { assignmentCheckRequested } from '@/features/assignment/assignmentSlice';
+import { assignTruck } from '@/features/assignment/__tests__/assignmentFixtures';
 import {
   CRITICAL_DTC,
   INFO_DTC,
@@ -79,8 +79,7 @@ it('shows only the new truck’s faults after an assignment change', async () =>
   await app.sendFrame({ dtc: [INFO_DTC] });
   await app.openTab('Faults');
 
-  app.server.trucksByDriverId.set(DRIVER_WITH_TRUCK.id, { ...SEED_TRUCK, id: 'truck-2' });
-  await app.dispatch(assignmentCheckRequested());
+  await assignTruck(app, { ...SEED_TRUCK, id: 'truck-2' });
   await app.advanceTime(0);
 
   expect(getRows()).toHaveLength(2);

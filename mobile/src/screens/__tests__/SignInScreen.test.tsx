@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RenderedApp } from '@tests/support/RenderedApp';
 import { DeviceEventEmitter } from 'react-native';
 
-import { assignmentCheckRequested } from '@/features/assignment/assignmentSlice';
+import { expireSession } from '@/features/auth/__tests__/authFixtures';
 
 async function startWithForm(values = {}) {
   const app = await new RenderedApp({ driver: null }).start();
@@ -20,9 +20,7 @@ async function startWithForm(values = {}) {
 
 async function startWithExpiredSession() {
   const app = await new RenderedApp().start();
-  app.server.accessTokens.clear();
-  app.server.refreshTokens.clear();
-  await app.dispatch(assignmentCheckRequested());
+  await expireSession(app);
   return app;
 }
 

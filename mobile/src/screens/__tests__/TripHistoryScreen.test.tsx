@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { RenderedApp } from '@tests/support/RenderedApp';
 
-import { driveTruck, insertTrip } from '@/features/trips/__tests__/tripFixtures';
+import { driveTruck, insertTripAt } from '@/features/trips/__tests__/tripFixtures';
 
 let app;
 
@@ -19,7 +19,7 @@ it('shows "No trips yet" without trips', async () => {
 describe('with stored trips', () => {
   beforeEach(async () => {
     for (const day of ['05-02T06', '05-01T06', '05-01T12', '04-25T06'])
-      insertTrip(app, `2026-${day}:00:00Z`);
+      insertTripAt(app, `2026-${day}:00:00Z`);
     await app.pressButton('Trip history');
   });
 

@@ -1,26 +1,23 @@
 import { DRIVER_WITH_TRUCK, SEED_TRUCK } from '@dev/seedData';
 import { TestApp } from '@tests/support/TestApp';
 
+import { INFO_DTC } from '@/features/faults/__tests__/faultFixtures';
 import { selectActiveFaultCount } from '@/features/faults/faultsSlice';
 import { selectTruckPosition } from '@/features/location/locationSlice';
 import { syncRequested } from '@/features/sync/syncSlice';
 import { selectLatestSamples } from '@/features/telemetry/telemetrySlice';
 import { selectActiveTrip, tripStartRequested } from '@/features/trips/tripsSlice';
 
-import { assignmentCheckRequested, selectAssignedTruck } from '../assignmentSlice';
+import { selectAssignedTruck } from '../assignmentSlice';
+import { assignTruck } from './assignmentFixtures';
 
 const OTHER_TRUCK = { ...SEED_TRUCK, id: 'truck-5120', unitNumber: '5120', gatewayId: 'GW-5120' };
 
 async function startOnTrip() {
   const app = await new TestApp().start();
   await app.dispatch(tripStartRequested());
-  await app.sendFrame({ spd: 60, lat: 41.2, lon: -95.9, dtc: [{ spn: 96, fmi: 3, sa: 0, oc: 1 }] });
+  await app.sendFrame({ spd: 60, lat: 41.2, lon: -95.9, dtc: [INFO_DTC] });
   return app;
-}
-
-async function assignTruck(app, truck) {
-  app.server.trucksByDriverId.set(DRIVER_WITH_TRUCK.id, truck);
-  await app.dispatch(assignmentCheckRequested());
 }
 
 it.each([

@@ -9,17 +9,12 @@ import {
 } from '@/features/assignment/assignmentSlice';
 
 import { selectAuth, selectAuthStatus } from '../authSlice';
+import { expireSession, revokeTokens } from './authFixtures';
 
 async function startWithExpiredAccessToken() {
   const app = await new TestApp().start();
   app.server.accessTokens.clear();
   return app;
-}
-
-async function expireSession(app) {
-  app.server.accessTokens.clear();
-  app.server.refreshTokens.clear();
-  await app.dispatch(assignmentCheckRequested());
 }
 
 describe('refresh', () => {
@@ -110,8 +105,7 @@ describe('an expired session', () => {
     const app = await new TestApp().start();
     app.services.network.isOnline.emit(false);
     await app.sendFrames(10, { rpm: 650 });
-    app.server.accessTokens.clear();
-    app.server.refreshTokens.clear();
+    revokeTokens(app);
     app.services.network.isOnline.emit(true);
     await app.advanceTime(0);
 
@@ -123,7 +117,7 @@ describe('an expired session', () => {
 });
 
 describe('a keychain that is locked at start', () => {
-  async function startLocked() {
+  async function startWithLockedKeychain() {
     jest.spyOn(console, 'error').mockImplementation();
     const app = new TestApp();
     app.services.tokenStorage.isLocked = true;
@@ -131,7 +125,7 @@ describe('a keychain that is locked at start', () => {
   }
 
   it('resumes the session once it is unlocked', async () => {
-    const app = await startLocked();
+    const app = await startWithLockedKeychain();
 
     app.services.tokenStorage.isLocked = false;
     await app.advanceTime(5_000);
@@ -140,7 +134,7 @@ describe('a keychain that is locked at start', () => {
   });
 
   it('still lets the driver sign in', async () => {
-    const app = await startLocked();
+    const app = await startWithLockedKeychain();
 
     await app.signIn(DRIVER_WITH_TRUCK);
 

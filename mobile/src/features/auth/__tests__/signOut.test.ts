@@ -1,6 +1,7 @@
 import { DRIVER_WITH_TRUCK, DRIVER_WITHOUT_TRUCK, SEED_TRUCK } from '@dev/seedData';
 import { TestApp } from '@tests/support/TestApp';
 
+import { CRITICAL_DTC } from '@/features/faults/__tests__/faultFixtures';
 import { selectActiveFaultCount } from '@/features/faults/faultsSlice';
 import { selectPendingCount } from '@/features/sync/syncSlice';
 import { selectLatestSamples } from '@/features/telemetry/telemetrySlice';
@@ -69,7 +70,7 @@ describe('a second driver on the same phone', () => {
   async function switchDrivers() {
     const app = await new TestApp().start();
     app.services.network.isOnline.emit(false);
-    await app.sendFrames(10, { rpm: 650, dtc: [{ spn: 100, fmi: 1, sa: 0, oc: 1 }] });
+    await app.sendFrames(10, { rpm: 650, dtc: [CRITICAL_DTC] });
     await app.dispatch(signOutRequested());
 
     app.services.network.isOnline.emit(true);

@@ -21,13 +21,13 @@ beforeEach(async () => {
 });
 
 /** Takes 61 s. */
-async function raiseAndClear(dtc) {
+async function raiseAndClearFaults(dtc) {
   await app.sendFrames(1, { dtc });
   await app.sendFrames(60, { dtc: [] });
 }
 
 describe('a new fault', () => {
-  it('shows one notification with its title and advice', async () => {
+  it('shows one notification with its description', async () => {
     await app.sendFrames(5, { dtc: [CRITICAL_DTC] });
 
     expect(app.services.notifications.shown.value).toEqual([
@@ -115,7 +115,7 @@ describe('faults at key-on', () => {
 
 describe('a returning pair', () => {
   it('replaces its earlier notification', async () => {
-    await raiseAndClear([WARNING_DTC]);
+    await raiseAndClearFaults([WARNING_DTC]);
 
     await app.sendFrame({ dtc: [WARNING_DTC] });
 
@@ -126,8 +126,8 @@ describe('a returning pair', () => {
   it.each([
     [29, 'silentFault'],
     [30, 'fault'],
-  ])('after %i min and a restart alerts on %s', async (elapsedMin, channel) => {
-    await raiseAndClear([WARNING_DTC]);
+  ])('after a restart %i min later alerts on %s', async (elapsedMin, channel) => {
+    await raiseAndClearFaults([WARNING_DTC]);
     jest.setSystemTime(Date.now() + elapsedMin * MINUTE_MS - 61_000);
     await app.restart();
 
@@ -137,7 +137,7 @@ describe('a returning pair', () => {
   });
 
   it('sounds at once if it is critical', async () => {
-    await raiseAndClear([CRITICAL_DTC]);
+    await raiseAndClearFaults([CRITICAL_DTC]);
 
     await app.sendFrame({ dtc: [CRITICAL_DTC] });
 
@@ -146,7 +146,7 @@ describe('a returning pair', () => {
 
   it('counts the 30 min from its last sound, not its last silent alert', async () => {
     for (let returnIndex = 0; returnIndex < 3; returnIndex += 1) {
-      await raiseAndClear([WARNING_DTC]);
+      await raiseAndClearFaults([WARNING_DTC]);
       jest.setSystemTime(Date.now() + 19 * MINUTE_MS);
     }
 
@@ -154,7 +154,7 @@ describe('a returning pair', () => {
   });
 
   it('is silent if it shared the sound of another fault', async () => {
-    await raiseAndClear(TEN_WARNINGS);
+    await raiseAndClearFaults(TEN_WARNINGS);
 
     await app.sendFrame({ dtc: [TEN_WARNINGS[5]] });
 
@@ -162,7 +162,7 @@ describe('a returning pair', () => {
   });
 
   it('sounds after the clock was set back', async () => {
-    await raiseAndClear([WARNING_DTC]);
+    await raiseAndClearFaults([WARNING_DTC]);
     jest.setSystemTime(Date.now() - 600 * MINUTE_MS);
 
     await app.sendFrame({ dtc: [WARNING_DTC] });
@@ -176,15 +176,18 @@ describe('a fault that is still reported', () => {
     ['critical', 14, 1, CRITICAL_DTC],
     ['critical', 15, 2, CRITICAL_DTC],
     ['warning', 600, 1, WARNING_DTC],
-  ])('as %s after %i min and a restart has %i alert(s)', async (_severity, gapMin, count, dtc) => {
-    await app.sendFrame({ dtc: [dtc] });
-    jest.setSystemTime(Date.now() + gapMin * MINUTE_MS);
-    await app.restart();
+  ])(
+    'as %s after a restart %i min later has %i alert(s)',
+    async (_severity, gapMin, count, dtc) => {
+      await app.sendFrame({ dtc: [dtc] });
+      jest.setSystemTime(Date.now() + gapMin * MINUTE_MS);
+      await app.restart();
 
-    await app.sendFrames(3, { dtc: [dtc] });
+      await app.sendFrames(3, { dtc: [dtc] });
 
-    expect(getAlertChannels(app)).toHaveLength(count);
-  });
+      expect(getAlertChannels(app)).toHaveLength(count);
+    },
+  );
 
   it('alerts again when the first frames of the morning omit it', async () => {
     await app.sendFrame({ dtc: [CRITICAL_DTC] });

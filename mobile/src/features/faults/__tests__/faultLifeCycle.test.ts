@@ -1,6 +1,7 @@
-import { assignmentCheckRequested } from '@/features/assignment/assignmentSlice';
-import { DRIVER_WITH_TRUCK, SEED_TRUCK } from '@dev/seedData';
+import { SEED_TRUCK } from '@dev/seedData';
 import { START_TIME_MS, TestApp } from '@tests/support/TestApp';
+
+import { assignTruck } from '@/features/assignment/__tests__/assignmentFixtures';
 
 import { selectActiveFaultCount, selectActiveFaults } from '../faultsSlice';
 import { CRITICAL_DTC, getFaultRows, INFO_DTC, WARNING_DTC } from './faultFixtures';
@@ -18,7 +19,7 @@ describe('a new pair', () => {
     expect(getFaultRows(app).map((row) => row.spn)).toEqual([96, 100, 3251]);
   });
 
-  it('keeps the readings and position of its first frame', async () => {
+  it('keeps the freeze frame of its first frame', async () => {
     await app.sendFrames(1, { oilP: 60, lat: 41.5, lon: -95.5, dtc: [CRITICAL_DTC] });
     await app.sendFrame({ oilP: 20, dtc: [{ ...CRITICAL_DTC, oc: 2 }] });
 
@@ -102,7 +103,7 @@ describe('an unreported fault', () => {
     it.each([
       [60, 'active'],
       [61, 'cleared'],
-    ])('and %i more frames is %s', async (frameCount, state) => {
+    ])('followed by %i more frames is %s', async (frameCount, state) => {
       await app.sendFrames(frameCount, { dtc: [] });
 
       expect(getFaultRows(app)).toMatchObject([{ state }]);
@@ -130,14 +131,9 @@ describe('an unreported fault', () => {
 });
 
 describe('an active fault of the previous truck', () => {
-  async function assignTruck(truck) {
-    app.server.trucksByDriverId.set(DRIVER_WITH_TRUCK.id, truck);
-    await app.dispatch(assignmentCheckRequested());
-  }
-
   beforeEach(async () => {
     await app.sendFrame({ dtc: [WARNING_DTC] });
-    await assignTruck({ ...SEED_TRUCK, id: 'truck-2', gatewayId: 'GW-2' });
+    await assignTruck(app, { ...SEED_TRUCK, id: 'truck-2', gatewayId: 'GW-2' });
   });
 
   it('is not counted', () => {
@@ -151,7 +147,7 @@ describe('an active fault of the previous truck', () => {
   });
 
   it('is resumed when that truck is assigned again', async () => {
-    await assignTruck(SEED_TRUCK);
+    await assignTruck(app, SEED_TRUCK);
 
     expect(app.selectState(selectActiveFaults)).toMatchObject([{ spn: 3251 }]);
   });

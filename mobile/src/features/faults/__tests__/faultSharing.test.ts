@@ -1,7 +1,7 @@
-import { DRIVER_WITH_TRUCK, SEED_TRUCK } from '@dev/seedData';
+import { SEED_TRUCK } from '@dev/seedData';
 import { TestApp } from '@tests/support/TestApp';
 
-import { assignmentCheckRequested } from '@/features/assignment/assignmentSlice';
+import { assignTruck } from '@/features/assignment/__tests__/assignmentFixtures';
 
 import { selectActiveFaults } from '../faultsSlice';
 import { faultShareRequested } from '../history/faultHistorySlice';
@@ -18,7 +18,7 @@ async function getSharedLines(fault = app.selectState(selectActiveFaults)[0]) {
   return app.services.device.sharedTexts.value[0].split('\n');
 }
 
-it('shares the unit, title, code, VIN, time, odometer and position', async () => {
+it('shares the full report of an active fault', async () => {
   await app.sendFrame({ odo: 412305.4, lat: 41.5, lon: -95.5, dtc: [CRITICAL_DTC] });
   await app.advanceTime(120_000);
   await app.sendFrame({ odo: 412306.5, lat: 41.51, lon: -95.5, dtc: [CRITICAL_DTC] });
@@ -56,8 +56,7 @@ it('names the fault’s own truck after an assignment change', async () => {
   await app.sendFrame({ dtc: [CRITICAL_DTC] });
   const [fault] = app.selectState(selectActiveFaults);
   const newTruck = { ...SEED_TRUCK, id: 'truck-2', unitNumber: '2' };
-  app.server.trucksByDriverId.set(DRIVER_WITH_TRUCK.id, newTruck);
-  await app.dispatch(assignmentCheckRequested());
+  await assignTruck(app, newTruck);
 
   expect((await getSharedLines(fault)).slice(0, 2)).toEqual([
     'Unit 4411: Oil pressure is very low',

@@ -71,8 +71,8 @@ describe('a push message while the link is down', () => {
   });
 });
 
-describe('a push message and a frame with the same pair', () => {
-  it('alert once if the push is first', async () => {
+describe('a pair that a frame reports as well as a push message', () => {
+  it('alerts once if the push is first', async () => {
     await sendPush();
 
     await app.sendFrame({ dtc: [CRITICAL_DTC] });
@@ -80,7 +80,7 @@ describe('a push message and a frame with the same pair', () => {
     expect(getAlertChannels(app)).toEqual(['criticalFault']);
   });
 
-  it.each([1, 16 * 60])('alert once if the push follows %i s of frames', async (durationSec) => {
+  it.each([1, 16 * 60])('alerts once if the push follows %i s of frames', async (durationSec) => {
     await app.sendFrames(durationSec, { dtc: [CRITICAL_DTC] });
 
     await sendPush();
@@ -88,7 +88,7 @@ describe('a push message and a frame with the same pair', () => {
     expect(getAlertChannels(app)).toEqual(['criticalFault']);
   });
 
-  it('alert once if the push arrives after the fault cleared', async () => {
+  it('alerts once if the push arrives after the fault cleared', async () => {
     await app.sendFrames(1, { dtc: [CRITICAL_DTC] });
     await app.sendFrames(60, { dtc: [] });
 
@@ -97,7 +97,7 @@ describe('a push message and a frame with the same pair', () => {
     expect(getAlertChannels(app)).toEqual(['criticalFault']);
   });
 
-  it('repeat the alert once after a 20 min outage', async () => {
+  it('repeats the alert once after a 20 min outage', async () => {
     await app.sendFrame({ dtc: [CRITICAL_DTC] });
     jest.setSystemTime(Date.now() + 20 * MINUTE_MS);
 

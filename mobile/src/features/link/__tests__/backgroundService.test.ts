@@ -1,7 +1,8 @@
-import { profileReceived } from '@/features/assignment/assignmentSlice';
-import { signOutRequested } from '@/features/auth/authSlice';
-import { buildProfile, DRIVER_WITH_TRUCK, DRIVER_WITHOUT_TRUCK, SEED_TRUCK } from '@dev/seedData';
+import { DRIVER_WITHOUT_TRUCK, SEED_TRUCK } from '@dev/seedData';
 import { TestApp } from '@tests/support/TestApp';
+
+import { dispatchAssignment } from '@/features/assignment/__tests__/assignmentFixtures';
+import { signOutRequested } from '@/features/auth/authSlice';
 
 async function returnToForeground(app) {
   app.services.device.isForeground.emit(true);
@@ -66,7 +67,7 @@ it.each([
   const stop = jest.spyOn(app.services.background, 'stop');
   app.services.device.isForeground.emit(false);
 
-  await app.dispatch(profileReceived(buildProfile(DRIVER_WITH_TRUCK, truck)));
+  await dispatchAssignment(app, truck);
 
   expect(app.services.background.notification.title).toBe(expectedTitle);
   expect(stop).not.toHaveBeenCalled();

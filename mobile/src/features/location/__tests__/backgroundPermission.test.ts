@@ -38,7 +38,15 @@ it.each([
 
   await app.dispatch(explanationAnswered({ isAccepted }));
 
-  expect([isExplanationVisible(), permission.requestCount]).toEqual([false, expectedCount]);
+  expect(permission.requestCount).toBe(expectedCount);
+});
+
+it.each([true, false])('with isAccepted %s hides the explanation', async (isAccepted) => {
+  await app.dispatch(tripStartRequested());
+
+  await app.dispatch(explanationAnswered({ isAccepted }));
+
+  expect(isExplanationVisible()).toBe(false);
 });
 
 it('explains nothing if location is denied', async () => {
@@ -71,18 +79,27 @@ it.each([
 describe('on an automatic trip', () => {
   beforeEach(() => driveTruck(app, 35));
 
-  it('waits until the truck has stopped', async () => {
+  it('explains nothing while the truck moves', () => {
     expect(isExplanationVisible()).toBe(false);
+  });
 
+  it('explains once the truck has stopped', async () => {
     await app.sendFrames(1, IDLE_FRAME);
 
     expect(isExplanationVisible()).toBe(true);
   });
 
-  it('waits until the app is visible', async () => {
+  it('explains nothing in the background', async () => {
+    app.services.device.isForeground.emit(false);
+
+    await app.sendFrames(5, IDLE_FRAME);
+
+    expect(isExplanationVisible()).toBe(false);
+  });
+
+  it('explains on return to the foreground', async () => {
     app.services.device.isForeground.emit(false);
     await app.sendFrames(5, IDLE_FRAME);
-    expect(isExplanationVisible()).toBe(false);
 
     app.services.device.isForeground.emit(true);
     await app.sendFrames(1, IDLE_FRAME);

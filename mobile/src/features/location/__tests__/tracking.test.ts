@@ -14,7 +14,7 @@ it('holds no resource before a trip has started', async () => {
   expect(getResources(app)).toEqual({ isTracking: false, isAwake: false });
 });
 
-it('holds GPS and the screen during a trip', async () => {
+it('holds its resources during a trip', async () => {
   const app = await startOfflineApp();
 
   await app.dispatch(tripStartRequested());
@@ -25,7 +25,7 @@ it('holds GPS and the screen during a trip', async () => {
 it.each([
   ['End trip', tripEndRequested],
   ['sign-out', signOutRequested],
-])('releases both at %s', async (_title, createAction) => {
+])('releases its resources at %s', async (_title, createAction) => {
   const app = await startOfflineApp();
   await app.dispatch(tripStartRequested());
 

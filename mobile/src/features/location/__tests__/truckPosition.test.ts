@@ -1,7 +1,8 @@
 import { SEED_TRUCK } from '@dev/seedData';
 import { START_TIME_MS } from '@tests/support/TestApp';
 
-import { assignTruck, sendFix, startOfflineApp } from '@/features/trips/__tests__/tripFixtures';
+import { dispatchAssignment } from '@/features/assignment/__tests__/assignmentFixtures';
+import { sendFix, startOfflineApp } from '@/features/trips/__tests__/tripFixtures';
 import { tripEndRequested, tripStartRequested } from '@/features/trips/tripsSlice';
 
 import { selectTruckPosition } from '../locationSlice';
@@ -59,7 +60,7 @@ it("keeps the gateway's position outside a trip through a restart", async () => 
 it("does not give a new truck the old truck's position", async () => {
   const app = await startAppWithFix();
 
-  await assignTruck(app, { ...SEED_TRUCK, id: 'truck-9' });
+  await dispatchAssignment(app, { ...SEED_TRUCK, id: 'truck-9' });
 
   expect(app.selectState(selectTruckPosition)).toBeNull();
 });

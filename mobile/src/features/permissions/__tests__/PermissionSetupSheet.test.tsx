@@ -19,10 +19,15 @@ it('explains only the permissions that are still to be asked', () => {
   expect(screen.queryByText('Notifications')).toBeNull();
 });
 
-it('closes once the system has asked', async () => {
+it('shows the system prompt on Continue', async () => {
   await app.pressButton('Continue');
 
   expect(app.services.gateway.permission.requestCount).toBe(1);
+});
+
+it('closes once the system has asked', async () => {
+  await app.pressButton('Continue');
+
   expect(screen.queryByText('Before you drive')).toBeNull();
 });
 

@@ -1,11 +1,13 @@
+import { TestApp } from '@tests/support/TestApp';
+
 import { assignmentCheckRequested } from '@/features/assignment/assignmentSlice';
+import { CRITICAL_DTC } from '@/features/faults/__tests__/faultFixtures';
 import { selectPendingCount } from '@/features/sync/syncSlice';
 import { selectLatestSamples } from '@/features/telemetry/telemetrySlice';
 
-import { TestApp } from '@tests/support/TestApp';
 import { selectWriteFailure } from '../storageSlice';
 
-const IDLING = { spd: 0, rpm: 600 };
+const IDLE_FRAME = { spd: 0, rpm: 600 };
 
 beforeEach(() => {
   jest.spyOn(console, 'error').mockImplementation();
@@ -16,7 +18,7 @@ async function startWithFullDisk() {
   const app = await new TestApp().start();
   app.services.network.isOnline.emit(false);
   app.sqliteFile.pragma('max_page_count = 1');
-  await app.sendFrames(600, IDLING);
+  await app.sendFrames(600, IDLE_FRAME);
   return app;
 }
 
@@ -49,7 +51,7 @@ describe.each([
     const app = await startApp();
     const showNotification = jest.spyOn(app.services.notifications, 'showNotification');
 
-    await app.sendFrame({ dtc: [{ spn: 100, fmi: 1, sa: 0, oc: 1 }] });
+    await app.sendFrame({ dtc: [CRITICAL_DTC] });
 
     expect(showNotification.mock.calls[0][0].title).toContain('Oil pressure is very low');
   });
@@ -68,7 +70,7 @@ it('clears the failure once the disk has space again', async () => {
   const app = await startWithFullDisk();
 
   app.sqliteFile.pragma('max_page_count = 100000');
-  await app.sendFrames(5, IDLING);
+  await app.sendFrames(5, IDLE_FRAME);
 
   expect(app.selectState(selectWriteFailure)).toBeNull();
 });
@@ -82,7 +84,7 @@ it.each([
     `CREATE TRIGGER disk_full BEFORE INSERT ON readings
      BEGIN SELECT RAISE(ROLLBACK, 'database or disk is full'); END`,
   );
-  await app.sendFrame(IDLING);
+  await app.sendFrame(IDLE_FRAME);
   await app.advanceTime(delayMs);
 
   await app.dispatch(assignmentCheckRequested());
@@ -92,12 +94,12 @@ it.each([
 
 it('changes no byte of a file from a newer release', async () => {
   const app = await new TestApp().start();
-  await app.sendFrames(10, IDLING);
+  await app.sendFrames(10, IDLE_FRAME);
   app.sqliteFile.pragma('user_version = 999');
   const originalBytes = app.sqliteFile.serialize();
 
   await app.restart();
-  await app.sendFrames(60, IDLING);
+  await app.sendFrames(60, IDLE_FRAME);
 
   expect(app.sqliteFile.serialize().equals(originalBytes)).toBe(true);
 });

@@ -1,12 +1,13 @@
 import { AxiosError } from 'axios';
+import { DRIVER_WITH_TRUCK } from '@dev/seedData';
 
+import { revokeTokens } from '@/features/auth/__tests__/authFixtures';
 import { appForegrounded } from '@/features/device/deviceSlice';
 import { DAY_MS, HOUR_MS } from '@/lib/time';
 
-import { DRIVER_WITH_TRUCK } from '@dev/seedData';
 import { failWithNetworkError, startWithReadings } from './SyncTestApp';
 
-const WITH_FAULT = { rpm: 600, dtc: [{ spn: 100, fmi: 3, sa: 0, oc: 1 }] };
+const FAULT_FRAME = { rpm: 600, dtc: [{ spn: 100, fmi: 3, sa: 0, oc: 1 }] };
 
 function failWithServerError() {
   return { status: 503 };
@@ -105,7 +106,7 @@ describe('after a restart', () => {
     expect(app.uploadCount).toBe(expectedCount);
   });
 
-  it('goes on doubling', async () => {
+  it('continues doubling the delay', async () => {
     const app = await startInBackoff(3);
 
     await app.restart();
@@ -129,8 +130,7 @@ describe('after a restart', () => {
 
 it('uploads at once at the sign-in after an expired session', async () => {
   const { app } = await startWithReadings(2);
-  app.server.accessTokens.clear();
-  app.server.refreshTokens.clear();
+  revokeTokens(app);
   await app.advanceTime(30_000);
 
   await app.signIn(DRIVER_WITH_TRUCK);
@@ -210,7 +210,7 @@ describe('triggers', () => {
     const app = await startInBackoff(8);
     await app.advanceTime(30_000);
 
-    await app.sendFrame(WITH_FAULT);
+    await app.sendFrame(FAULT_FRAME);
 
     expect(app.uploadCount).toBe(1);
   });
@@ -250,7 +250,7 @@ describe('Retry-After', () => {
   it.each([
     ['foreground', (app) => app.dispatch(appForegrounded())],
     ['a regained network', regainNetwork],
-    ['a new fault', (app) => app.sendFrame(WITH_FAULT)],
+    ['a new fault', (app) => app.sendFrame(FAULT_FRAME)],
   ])('is not shortened by %s', async (_name, fireTrigger) => {
     const app = await startInBackoff(1, failWithRetryAfter);
 

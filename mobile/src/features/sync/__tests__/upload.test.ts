@@ -1,8 +1,8 @@
 import { insertFault, insertPoints, insertTrip } from '@tests/sync/storedRecords';
 import { startWithReadings, SyncTestApp } from './SyncTestApp';
 
-const IDLING = { spd: 0, rpm: 600 };
-const WITH_FAULT = { ...IDLING, dtc: [{ spn: 100, fmi: 3, sa: 0, oc: 1 }] };
+const IDLE_FRAME = { spd: 0, rpm: 600 };
+const FAULT_FRAME = { ...IDLE_FRAME, dtc: [{ spn: 100, fmi: 3, sa: 0, oc: 1 }] };
 
 describe('payloads', () => {
   it('sends every field of a reading', async () => {
@@ -112,7 +112,7 @@ describe('pending count', () => {
   it('grows with each reading', async () => {
     const app = await new SyncTestApp().start();
 
-    await app.sendFrames(11, IDLING);
+    await app.sendFrames(11, IDLE_FRAME);
 
     expect(app.syncState.pendingCount).toBe(3);
   });
@@ -131,7 +131,7 @@ describe('timing', () => {
   it('uploads readings every 30 s', async () => {
     const app = await new SyncTestApp().start();
 
-    await app.sendFrames(119, IDLING);
+    await app.sendFrames(119, IDLE_FRAME);
 
     expect(app.server.batches.map((batch) => batch.items.length)).toEqual([6, 6, 6]);
   });
@@ -140,7 +140,7 @@ describe('timing', () => {
     const app = await new SyncTestApp().start();
 
     for (let elapsedSec = 0; elapsedSec <= 60; elapsedSec += 1) {
-      await app.sendFrame(IDLING);
+      await app.sendFrame(IDLE_FRAME);
       jest.setSystemTime(Date.now() + 1_000);
     }
 
@@ -150,7 +150,7 @@ describe('timing', () => {
   it('uploads a new fault at once', async () => {
     const app = await new SyncTestApp().start();
 
-    await app.sendFrame(WITH_FAULT);
+    await app.sendFrame(FAULT_FRAME);
 
     expect(app.uploadedItems[0]).toMatchObject({ entity: 'fault', payload: { spn: 100 } });
   });
@@ -201,7 +201,7 @@ describe('timing', () => {
     const { app } = await startWithReadings(1);
     const sendResponse = app.holdNextResponse();
     await app.syncNow();
-    await app.sendFrame(WITH_FAULT);
+    await app.sendFrame(FAULT_FRAME);
 
     await sendResponse();
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
-
 import { RenderedApp } from '@tests/support/RenderedApp';
+
+import { CRITICAL_DTC } from '@/features/faults/__tests__/faultFixtures';
 
 let app;
 
@@ -55,7 +56,7 @@ it('reads again on Retry', async () => {
 
 it('closes when a fault alert opens another screen', async () => {
   await app.pressButton(/^Coolant/);
-  await app.sendFrame({ dtc: [{ spn: 100, fmi: 1, sa: 0, oc: 1 }] });
+  await app.sendFrame({ dtc: [CRITICAL_DTC] });
 
   await app.pressElement(screen.getByText('See what to do'));
 

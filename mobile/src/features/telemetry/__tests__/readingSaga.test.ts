@@ -1,5 +1,7 @@
 import { START_TIME_MS, TestApp } from '@tests/support/TestApp';
 
+import { ALL_METRIC_FIELDS } from '@/features/link/__tests__/frameFixtures';
+
 let app;
 
 beforeEach(async () => {
@@ -15,21 +17,7 @@ function getLastReading() {
 }
 
 it('stores each metric in its own column', async () => {
-  await app.sendFrame({
-    spd: 82.5,
-    rpm: 1450,
-    fuel: 61.2,
-    def: 74,
-    load: 38,
-    clt: 88,
-    oilT: 97,
-    iat: 41,
-    oilP: 310,
-    boost: 140,
-    air: 820,
-    odo: 412305.4,
-    hrs: 9120.6,
-  });
+  await app.sendFrame(ALL_METRIC_FIELDS);
 
   expect(getLastReading()).toMatchObject({
     speedKph: 82.5,

@@ -1,7 +1,6 @@
 import { DRIVER_WITH_TRUCK, SEED_TRUCK } from '@dev/seedData';
 import { START_TIME_MS, TestApp } from '@tests/support/TestApp';
-
-import { profileReceived, selectProfile } from '@/features/assignment/assignmentSlice';
+import { insertRows } from '@tests/sync/storedRecords';
 
 import { buildPosition } from '../rules/__tests__/TestRecorder';
 
@@ -10,10 +9,6 @@ export async function startOfflineApp() {
   const app = await new TestApp().start();
   app.services.network.isOnline.emit(false);
   return app;
-}
-
-export async function assignTruck(app, truck) {
-  await app.dispatch(profileReceived({ ...app.selectState(selectProfile), truck }));
 }
 
 export async function sendFix(app, fields) {
@@ -40,7 +35,7 @@ export async function driveTruck(app, durationSec, { hasPosition = false } = {})
 }
 
 /** Stores an ended trip of 1 h and 100 miles, unless `fields` says otherwise. */
-export function insertTrip(app, startTime, fields = {}) {
+export function insertTripAt(app, startTime, fields = {}) {
   const startedAt = new Date(startTime).getTime();
   const row = {
     id: `trip-${startedAt}`,
@@ -56,9 +51,6 @@ export function insertTrip(app, startTime, fields = {}) {
     revision: 1,
     ...fields,
   };
-  const columns = Object.keys(row);
-  app.sqliteFile
-    .prepare(`INSERT INTO trips (${columns}) VALUES (${columns.map((name) => `@${name}`)})`)
-    .run(row);
+  insertRows(app.sqliteFile, 'trips', [row]);
   return row.id;
 }

@@ -6,7 +6,7 @@ import {
   tripPageRequested,
 } from '../history/tripHistorySlice';
 import { tripEndRequested, tripStartRequested } from '../tripsSlice';
-import { insertTrip, startOfflineApp } from './tripFixtures';
+import { insertTripAt, startOfflineApp } from './tripFixtures';
 
 function getTripCounts(app, name = 'days') {
   return app.selectState(selectTripHistory).data[name].map((day) => day.trips.length);
@@ -18,7 +18,7 @@ describe('with 20 trips on each of three days', () => {
   beforeEach(async () => {
     app = await startOfflineApp();
     for (const day of [27, 28, 29]) {
-      for (let hour = 0; hour < 20; hour += 1) insertTrip(app, Date.UTC(2026, 3, day, hour));
+      for (let hour = 0; hour < 20; hour += 1) insertTripAt(app, Date.UTC(2026, 3, day, hour));
     }
     await app.dispatch(tripHistoryOpened());
   });
@@ -52,9 +52,9 @@ it("takes the last 7 days from the phone's calendar across a daylight saving cha
   app.services.device.locale = { ...app.services.device.locale, timeZone: 'America/Chicago' };
   await app.start();
   jest.setSystemTime(Date.parse('2026-03-10T00:30:00-05:00'));
-  insertTrip(app, '2026-03-03T23:59:00-06:00');
-  insertTrip(app, '2026-03-04T00:00:00-06:00');
-  insertTrip(app, '2026-03-08T23:30:00-05:00');
+  insertTripAt(app, '2026-03-03T23:59:00-06:00');
+  insertTripAt(app, '2026-03-04T00:00:00-06:00');
+  insertTripAt(app, '2026-03-08T23:30:00-05:00');
 
   await app.dispatch(tripHistoryOpened());
 

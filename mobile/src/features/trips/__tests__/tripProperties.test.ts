@@ -125,7 +125,7 @@ it('never counts more distance than the truck drove', () => {
 });
 
 // A restart within 5 s of a trip's last data loses those seconds: see tripRecording.test.ts.
-it('measures the same distances with and without restarts', () =>
+it('measures the same distances regardless of restarts', () =>
   assertProperty(
     { restartSec: fc.integer({ min: 5, max: 40 }), hasOdometer: usuallyTrue },
     async (stretches) => {

@@ -1,10 +1,11 @@
 import { SEED_TRUCK } from '@dev/seedData';
 import { START_TIME_MS } from '@tests/support/TestApp';
 
+import { dispatchAssignment } from '@/features/assignment/__tests__/assignmentFixtures';
 import { signOutRequested } from '@/features/auth/authSlice';
 
 import { selectActiveTrip, selectRoute, tripEndRequested, tripStartRequested } from '../tripsSlice';
-import { assignTruck, driveTruck, insertTrip, startOfflineApp } from './tripFixtures';
+import { driveTruck, insertTripAt, startOfflineApp } from './tripFixtures';
 
 const TRIPS_SQL = 'SELECT * FROM trips ORDER BY rowid';
 
@@ -122,7 +123,11 @@ describe('after a restart', () => {
 
   it('ends the active trip of another truck', async () => {
     const app = await startOfflineApp();
-    insertTrip(app, '2026-05-02T08:00:00Z', { truckId: 'truck-9', state: 'active', endedAt: null });
+    insertTripAt(app, '2026-05-02T08:00:00Z', {
+      truckId: 'truck-9',
+      state: 'active',
+      endedAt: null,
+    });
 
     await app.restart();
 
@@ -134,7 +139,7 @@ describe('after a restart', () => {
 
 it.each([
   ['sign-out', (app) => app.dispatch(signOutRequested())],
-  ['a change of truck', (app) => assignTruck(app, { ...SEED_TRUCK, id: 'truck-9' })],
+  ['a change of truck', (app) => dispatchAssignment(app, { ...SEED_TRUCK, id: 'truck-9' })],
 ])('ends the trip with its latest totals at %s', async (_title, interruptTrip) => {
   const app = await startOfflineApp();
   await driveTruck(app, 53);
@@ -150,8 +155,8 @@ it('does not resume an ended trip when its truck is assigned again', async () =>
   const app = await startOfflineApp();
   await driveTruck(app, 40);
 
-  await assignTruck(app, null);
-  await assignTruck(app, SEED_TRUCK);
+  await dispatchAssignment(app, null);
+  await dispatchAssignment(app, SEED_TRUCK);
   await app.advanceTime(1_000);
 
   expect(app.selectState(selectActiveTrip)).toBeNull();

@@ -45,7 +45,7 @@ describe('discovery', () => {
     expect(bleModule.scannedUuids).toEqual(['ffe0']);
   });
 
-  it('passes over other gateways that advertise first', async () => {
+  it('ignores other gateways that advertise first', async () => {
     await startAttempt();
 
     bleModule.advertiseDevice({ id: 'BB:01', localName: 'GW-44110', name: null });
@@ -231,7 +231,7 @@ describe.each([
     expect(events).toEqual([]);
   });
 
-  it('does not disturb an attempt that follows at once', async () => {
+  it('does not affect an attempt that follows at once', async () => {
     const close = await reachStage();
 
     close();

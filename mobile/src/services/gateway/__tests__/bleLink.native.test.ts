@@ -34,7 +34,7 @@ it('recovers from a connect that hangs', async () => {
   expect(app.selectState(selectConnectionStatus)).toBe('connected');
 });
 
-it('reconnects after Bluetooth is turned off and on', async () => {
+it('reconnects after Bluetooth is turned back on', async () => {
   const app = await startConnectingApp();
   await acceptAndSendFrame();
   bleModule.setBluetoothState('PoweredOff');
@@ -55,7 +55,7 @@ it('releases everything on a sign-out in the middle of a connect', async () => {
   expect(bleModule.resourceCount).toBe(0);
 });
 
-it('holds as many subscriptions and saga effects after 1,000 reconnects as after one', async () => {
+it('holds as many resources after 1,000 reconnects as after one', async () => {
   // Every live saga task is blocked on at least one effect.
   const pendingEffectIds = new Set();
   const settleEffect = (effectId) => pendingEffectIds.delete(effectId);

@@ -35,8 +35,12 @@ it('leaves one event pending on Android only, which keeps a relaunched app runni
   );
 });
 
-it('converts a location to km/h and whole milliseconds', () => {
-  expect(deliverLocations([buildLocation(1_000.6)])).toEqual([
+it('rounds a timestamp to whole milliseconds', () => {
+  expect(deliverLocations([buildLocation(1_000.6)])[0].timestampMs).toBe(1_001);
+});
+
+it('converts a location to a fix in km/h', () => {
+  expect(deliverLocations([buildLocation(1_001)])).toEqual([
     { lat: 41, lon: -96, timestampMs: 1_001, accuracyM: 5, speedKph: 72 },
   ]);
 });

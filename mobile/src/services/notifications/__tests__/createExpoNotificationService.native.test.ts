@@ -114,18 +114,21 @@ describe('showNotification', () => {
     ['fault', 900, Platform.select({ android: 2, ios: 1 })],
     ['fault', 1_500, 1],
     ['silentFault', 900, 1],
-  ])('after %s and %i ms, posts a critical fault %i time(s)', async (channel, gapMs, count) => {
-    const service = createExpoNotificationService();
-    await service.showNotification(buildNotification(channel));
-    await jest.advanceTimersByTimeAsync(gapMs);
+  ])(
+    'after %s, posts a critical fault that follows in %i ms %i time(s)',
+    async (channel, gapMs, count) => {
+      const service = createExpoNotificationService();
+      await service.showNotification(buildNotification(channel));
+      await jest.advanceTimersByTimeAsync(gapMs);
 
-    await service.showNotification(buildNotification('criticalFault'));
-    await jest.advanceTimersByTimeAsync(1_500);
+      await service.showNotification(buildNotification('criticalFault'));
+      await jest.advanceTimersByTimeAsync(1_500);
 
-    expect(getRequests().filter((request) => request.identifier === 'criticalFault')).toHaveLength(
-      count,
-    );
-  });
+      expect(
+        getRequests().filter((request) => request.identifier === 'criticalFault'),
+      ).toHaveLength(count);
+    },
+  );
 
   it.each([0, 900, 1_000, 1_400, 1_500])(
     'sounds a critical fault once %i ms after another sound',

@@ -8,7 +8,7 @@ const content = {
 } as const;
 
 describe('expandEntry', () => {
-  it('returns a description for each combination of SPN and FMI', () => {
+  it('returns a description for each FMI of each SPN', () => {
     expect(expandEntry({ spns: [117, 118], fmis: [0, 16], ...content })).toEqual([
       { spn: 117, fmi: 0, ...content },
       { spn: 117, fmi: 16, ...content },

@@ -1,25 +1,10 @@
 import { readingPayloadSchema } from '@cabsight/contract';
 import fc from 'fast-check';
 
+import { ALL_METRIC_FIELDS } from '../../__tests__/frameFixtures';
 import { parseFrame } from '../parseFrame';
 
-const SAMPLE_FIELDS = {
-  spd: 82.5,
-  rpm: 1450,
-  fuel: 61.2,
-  def: 74,
-  load: 38,
-  clt: 88,
-  oilT: 97,
-  iat: 41,
-  oilP: 310,
-  boost: 140,
-  air: 820,
-  odo: 412305.4,
-  hrs: 9120.6,
-  lat: 41.25,
-  lon: -95.93,
-};
+const SAMPLE_FIELDS = { ...ALL_METRIC_FIELDS, lat: 41.25, lon: -95.93 };
 
 function parseFields(fields) {
   return parseFrame({ gw: 'GW-4411', ...fields }, 'GW-4411', 1_000);

@@ -4,7 +4,7 @@ import { applyTripEvent } from '../applyTripEvent';
 import { INITIAL_RECORDER_STATE } from '../recorderState';
 import { getActiveTotals } from '../tripProgress';
 
-export const START_MS = Date.parse('2026-05-02T10:00:00Z');
+export const START_TIME_MS = Date.parse('2026-05-02T10:00:00Z');
 
 /** Returns the position `distanceKm` north of 41, -96. */
 export function buildPosition(distanceKm) {
@@ -14,7 +14,7 @@ export function buildPosition(distanceKm) {
 /** Runs the trip rules on a truck that drives north. The default speed is 20 m a second. */
 export class TestRecorder {
   state = INITIAL_RECORDER_STATE;
-  nowMs = START_MS;
+  nowMs = START_TIME_MS;
   traveledKm = 0;
   endedTrips = [];
   points = [];

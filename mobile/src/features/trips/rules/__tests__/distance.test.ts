@@ -1,4 +1,4 @@
-import { buildPosition, createStartedRecorder, omitOdometer, START_MS } from './TestRecorder';
+import { buildPosition, createStartedRecorder, omitOdometer, START_TIME_MS } from './TestRecorder';
 
 it.each([
   ['adds forward steps', [1_000, 1_000.02, 1_000.05], 0.05],
@@ -8,7 +8,7 @@ it.each([
     [1_000, 1_000.02, 401_000, 1_000.06, 1_000.08],
     0.04,
   ],
-  ['goes on from a reset value', [1_000, 1_000.02, 12, 12.02], 0.04],
+  ['continues from a reset value', [1_000, 1_000.02, 12, 12.02], 0.04],
   ['accepts a step of 200 km/h plus 1 km', [1_000, 1_001.055], 1.055],
   ['skips a step beyond 200 km/h plus 1 km', [1_000, 1_001.06], 0],
 ])('the odometer distance %s', (_title, values, expectedKm) => {
@@ -22,7 +22,7 @@ it.each([
 it.each([
   ['first', [401_000, 1_000, 1_000.02]],
   ['last', [1_000, 1_000.02, 401_000]],
-])('keeps a glitch in the %s frame out of the start and end odometer', (_title, values) => {
+])('keeps an outlier in the %s frame out of the odometer range', (_title, values) => {
   const getMetrics = (elapsedSec) => ({ odometerKm: values[elapsedSec] });
 
   const recorder = createStartedRecorder().driveTruck(values.length, { getMetrics });
@@ -147,7 +147,7 @@ describe('in a link outage', () => {
 
     for (let elapsedSec = 0; elapsedSec < 200; elapsedSec += 1) {
       recorder.traveledKm = elapsedSec * 0.02;
-      recorder.sendFix({ timestampMs: START_MS + elapsedSec * 1_000, speedKph: 72 });
+      recorder.sendFix({ timestampMs: START_TIME_MS + elapsedSec * 1_000, speedKph: 72 });
     }
 
     expect(
@@ -158,10 +158,10 @@ describe('in a link outage', () => {
 });
 
 describe('with an odometer that was stuck for 4 km', () => {
-  const STUCK = { getMetrics: () => ({ odometerKm: 1_000 }) };
+  const STUCK_ODOMETER = { getMetrics: () => ({ odometerKm: 1_000 }) };
 
   it('keeps the GPS distance if it resumes from the stuck value', () => {
-    const recorder = createStartedRecorder().driveTruck(201, { ...STUCK, hasFixes: true });
+    const recorder = createStartedRecorder().driveTruck(201, { ...STUCK_ODOMETER, hasFixes: true });
 
     recorder.sendFrame({ speedKph: 72, odometerKm: 1_000.02 });
 
@@ -170,7 +170,7 @@ describe('with an odometer that was stuck for 4 km', () => {
 
   it.each([true, false])('counts the stretch once if it catches up (fixes: %s)', (hasFixes) => {
     const recorder = createStartedRecorder()
-      .driveTruck(200, { ...STUCK, hasFixes })
+      .driveTruck(200, { ...STUCK_ODOMETER, hasFixes })
       .driveTruck(1);
 
     expect(recorder.activeTrip).toMatchObject({ distanceKm: 4, distanceSource: 'odometer' });

@@ -1,6 +1,6 @@
 import { createStartedRecorder } from './TestRecorder';
 
-it('splits the duration into moving, idling and engine off', () => {
+it('splits the duration by activity', () => {
   const recorder = createStartedRecorder().driveTruck(100).driveTruck(40, { speedKph: 0 });
 
   recorder.driveTruck(60, { speedKph: 0, getMetrics: () => ({ rpm: 0 }) });

@@ -1,4 +1,4 @@
-import { createStartedRecorder, START_MS } from './TestRecorder';
+import { createStartedRecorder, START_TIME_MS } from './TestRecorder';
 
 it.each([
   [0, [0, 10, 20]],
@@ -8,7 +8,7 @@ it.each([
 ])('at %d km/h stores points at seconds %j', (speedKph, expectedSeconds) => {
   const { points } = createStartedRecorder().driveTruck(21, { speedKph, hasFixes: true });
 
-  expect(points.map((point) => (point.ts - START_MS) / 1_000)).toEqual(expectedSeconds);
+  expect(points.map((point) => (point.ts - START_TIME_MS) / 1_000)).toEqual(expectedSeconds);
 });
 
 it('stores no further points while the engine is off', () => {
@@ -28,11 +28,11 @@ it('rounds the values of a point', () => {
     lat: 41.2565249,
     lon: -95.9345051,
     speedKph: 82.4567,
-    timestampMs: START_MS + 500.7,
+    timestampMs: START_TIME_MS + 500.7,
   });
 
   expect(recorder.points).toEqual([
-    { seq: 0, ts: START_MS + 501, lat: 41.25652, lon: -95.93451, speedKph: 82.5 },
+    { seq: 0, ts: START_TIME_MS + 501, lat: 41.25652, lon: -95.93451, speedKph: 82.5 },
   ]);
 });
 
@@ -41,7 +41,7 @@ it('stores no GPS speed that the server would reject', () => {
 });
 
 it('dates a fix from the future at its receipt', () => {
-  expect(createStartedRecorder().sendFix({ timestampMs: START_MS + 60_000 }).points[0].ts).toBe(
-    START_MS,
-  );
+  expect(
+    createStartedRecorder().sendFix({ timestampMs: START_TIME_MS + 60_000 }).points[0].ts,
+  ).toBe(START_TIME_MS);
 });

@@ -1,4 +1,4 @@
-import { buildPosition, createStartedRecorder, omitOdometer, START_MS } from './TestRecorder';
+import { buildPosition, createStartedRecorder, omitOdometer, START_TIME_MS } from './TestRecorder';
 
 const GPS_ONLY = { getMetrics: omitOdometer, hasFixes: true };
 
@@ -6,7 +6,7 @@ it.each([
   ['at 0,0', { lat: 0, lon: 0 }],
   ['with an accuracy of 101 m', { accuracyM: 101 }],
   ['with an invalid latitude', { lat: NaN }],
-  ['cached an hour before the trip', { timestampMs: START_MS - 3_600_000 }],
+  ['cached an hour before the trip', { timestampMs: START_TIME_MS - 3_600_000 }],
 ])('drops a fix %s', (_title, fields) => {
   expect(createStartedRecorder().sendFix(fields).points).toEqual([]);
 });
@@ -25,7 +25,7 @@ it('adds no point for a fix that implies over 200 km/h', () => {
   ).toHaveLength(1);
 });
 
-it('adds no distance at speed 0, however far the fixes wander', () => {
+it('adds no distance at speed 0, however far the fixes drift', () => {
   const recorder = createStartedRecorder();
 
   recorder.driveTruck(600, {
@@ -71,7 +71,7 @@ it('holds the position while the driver walks around an idling truck', () => {
   expect(recorder.state.truckPosition).toEqual({
     lat: 41,
     lon: -96,
-    timestampMs: START_MS + 39_000,
+    timestampMs: START_TIME_MS + 39_000,
     source: 'phone',
   });
 });
@@ -116,7 +116,7 @@ it('counts a late batch of fixes from before the truck was parked', () => {
   for (let elapsedSec = 0; elapsedSec <= 50; elapsedSec += 1) {
     recorder.sendFix({
       ...buildPosition(elapsedSec * 0.02),
-      timestampMs: START_MS + elapsedSec * 1_000,
+      timestampMs: START_TIME_MS + elapsedSec * 1_000,
       speedKph: 72,
     });
   }
@@ -127,12 +127,12 @@ it('counts a late batch of fixes from before the truck was parked', () => {
 it('ignores a fix that is older than the one before it', () => {
   const recorder = createStartedRecorder().driveTruck(26, GPS_ONLY);
 
-  recorder.sendFix({ ...buildPosition(0.48), timestampMs: START_MS + 24_000 });
+  recorder.sendFix({ ...buildPosition(0.48), timestampMs: START_TIME_MS + 24_000 });
 
   expect(recorder.activeTrip.distanceKm).toBe(0.5);
 });
 
-it('counts each stretch once while the phone and the gateway take turns', () => {
+it('counts each stretch once while the position source alternates', () => {
   const gatewayOnly = { getMetrics: omitOdometer, hasGatewayPosition: true };
   const both = { ...gatewayOnly, hasFixes: true };
 

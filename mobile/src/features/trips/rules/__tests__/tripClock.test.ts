@@ -1,4 +1,4 @@
-import { START_MS, TestRecorder } from './TestRecorder';
+import { START_TIME_MS, TestRecorder } from './TestRecorder';
 
 describe.each([
   ['back a minute', -60_000],
@@ -12,11 +12,11 @@ describe.each([
     recorder.driveTruck(101, { hasFixes: true }).applyEvent('end');
 
     expect(recorder.endedTrips).toMatchObject([
-      { endedAt: START_MS + 201_000, durationSec: 201, distanceKm: 4 },
+      { endedAt: START_TIME_MS + 201_000, durationSec: 201, distanceKm: 4 },
     ]);
   });
 
-  it('goes on storing points in order', () => {
+  it('continues storing points in order', () => {
     const recorder = new TestRecorder()
       .applyEvent('start')
       .driveTruck(15, { speedKph: 18, hasFixes: true });
@@ -24,7 +24,7 @@ describe.each([
     recorder.nowMs += changeMs;
     recorder.driveTruck(16, { speedKph: 18, hasFixes: true });
 
-    expect(recorder.points.map((point) => point.ts - START_MS)).toEqual([
+    expect(recorder.points.map((point) => point.ts - START_TIME_MS)).toEqual([
       0, 10_000, 20_000, 30_000,
     ]);
   });
@@ -78,7 +78,7 @@ it('does not overlap the previous trip after the clock was set back an hour', ()
   recorder.nowMs -= 3_600_000;
 
   expect(recorder.driveTruck(40).activeTrip).toMatchObject({
-    startedAt: START_MS + 100_000,
+    startedAt: START_TIME_MS + 100_000,
     durationSec: 40,
   });
 });
@@ -86,7 +86,7 @@ it('does not overlap the previous trip after the clock was set back an hour', ()
 it('dates a trip by the phone again after a clock that was a day ahead is corrected', () => {
   const recorder = new TestRecorder().driveTruck(100).applyEvent('end');
 
-  recorder.nowMs = START_MS - 86_400_000;
+  recorder.nowMs = START_TIME_MS - 86_400_000;
 
-  expect(recorder.driveTruck(40).activeTrip.startedAt).toBe(START_MS - 86_400_000);
+  expect(recorder.driveTruck(40).activeTrip.startedAt).toBe(START_TIME_MS - 86_400_000);
 });

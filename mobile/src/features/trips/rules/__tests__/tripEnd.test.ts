@@ -1,4 +1,4 @@
-import { buildPosition, createStartedRecorder, START_MS, TestRecorder } from './TestRecorder';
+import { buildPosition, createStartedRecorder, START_TIME_MS, TestRecorder } from './TestRecorder';
 
 const ENGINE_OFF = { speedKph: 0, getMetrics: () => ({ rpm: 0 }) };
 
@@ -10,12 +10,14 @@ it('keeps a trip for 14 min 59 s with the engine off', () => {
   expect(createDrivingRecorder().driveTruck(899, ENGINE_OFF).endedTrips).toEqual([]);
 });
 
-it.each([0, undefined])('dates the end from the start of 15 min at speed 0 and RPM %s', (rpm) => {
+it.each([0, undefined])('dates the end from the start of 15 min at speed 0 with RPM %s', (rpm) => {
   const recorder = createDrivingRecorder().sendFrame({ rpm: 0 });
 
   recorder.driveTruck(900, { speedKph: 0, getMetrics: () => ({ rpm }) });
 
-  expect(recorder.endedTrips).toMatchObject([{ endedAt: START_MS + 100_000, durationSec: 100 }]);
+  expect(recorder.endedTrips).toMatchObject([
+    { endedAt: START_TIME_MS + 100_000, durationSec: 100 },
+  ]);
 });
 
 it('dates the end from the last RPM if frames go on at speed 0 without one', () => {
@@ -81,7 +83,7 @@ it('ends a link outage at the last movement, 2 h after it', () => {
   expect(recorder.advanceSeconds(1).endedTrips).toMatchObject([{ durationSec: 300 }]);
 });
 
-it('does not take GPS drift for movement on a trip with no frames', () => {
+it('does not count GPS drift as movement on a trip with no frames', () => {
   const recorder = createStartedRecorder();
 
   recorder.advanceSeconds(7_200, (elapsedSec) =>

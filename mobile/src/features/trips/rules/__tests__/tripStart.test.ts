@@ -1,4 +1,4 @@
-import { START_MS, TestRecorder } from './TestRecorder';
+import { START_TIME_MS, TestRecorder } from './TestRecorder';
 
 it('starts no trip after 29 s above 8 km/h', () => {
   expect(new TestRecorder().driveTruck(30).activeTrip).toBeNull();
@@ -12,7 +12,7 @@ it('dates an automatic trip from the first frame of its run', () => {
   const recorder = new TestRecorder().driveTruck(10, { speedKph: 0 }).driveTruck(31);
 
   expect(recorder.activeTrip).toMatchObject({
-    startedAt: START_MS + 10_000,
+    startedAt: START_TIME_MS + 10_000,
     startOdometerKm: 1_000,
     distanceKm: 0.6,
   });
@@ -27,10 +27,12 @@ it('starts no trip for repeated yard moves of 25 s', () => {
 it('keeps a run through frames that carry no speed', () => {
   const getMetrics = (elapsedSec) => (elapsedSec % 3 === 0 ? {} : { speedKph: undefined });
 
-  expect(new TestRecorder().driveTruck(31, { getMetrics }).activeTrip.startedAt).toBe(START_MS);
+  expect(new TestRecorder().driveTruck(31, { getMetrics }).activeTrip.startedAt).toBe(
+    START_TIME_MS,
+  );
 });
 
-it('breaks a run when a frame follows a suspension without a tick', () => {
+it('interrupts a run when a frame follows a suspension without a tick', () => {
   const recorder = new TestRecorder().driveTruck(20);
 
   recorder.nowMs += 60_000;
@@ -50,10 +52,12 @@ it('starts from the latest odometer value if the first frame of the run has none
 it("keeps the gateway's positions of the run", () => {
   const recorder = new TestRecorder().driveTruck(31, { speedKph: 18, hasGatewayPosition: true });
 
-  expect(recorder.points.map((point) => point.ts - START_MS)).toEqual([0, 10_000, 20_000, 30_000]);
+  expect(recorder.points.map((point) => point.ts - START_TIME_MS)).toEqual([
+    0, 10_000, 20_000, 30_000,
+  ]);
 });
 
-it('outputs no points for a run that breaks', () => {
+it('outputs no points for an interrupted run', () => {
   const recorder = new TestRecorder()
     .driveTruck(25, { hasGatewayPosition: true })
     .driveTruck(1, { speedKph: 0 });
@@ -64,13 +68,13 @@ it('outputs no points for a run that breaks', () => {
 it('keeps the distance of a run in which the driver taps Start trip', () => {
   const recorder = new TestRecorder().driveTruck(21).applyEvent('start');
 
-  expect(recorder.activeTrip).toMatchObject({ startedAt: START_MS, distanceKm: 0.4 });
+  expect(recorder.activeTrip).toMatchObject({ startedAt: START_TIME_MS, distanceKm: 0.4 });
 });
 
 it('ignores Start trip during a trip', () => {
   const recorder = new TestRecorder().driveTruck(51).applyEvent('start');
 
-  expect(recorder.activeTrip).toMatchObject({ startedAt: START_MS, distanceKm: 1 });
+  expect(recorder.activeTrip).toMatchObject({ startedAt: START_TIME_MS, distanceKm: 1 });
 });
 
 it('waits 30 s again after End trip on a moving truck', () => {
@@ -80,5 +84,5 @@ it('waits 30 s again after End trip on a moving truck', () => {
 it('starts the next trip of a moving truck where the last one ended', () => {
   const recorder = new TestRecorder().driveTruck(60).applyEvent('end').driveTruck(31);
 
-  expect(recorder.activeTrip.startedAt).toBe(START_MS + 60_000);
+  expect(recorder.activeTrip.startedAt).toBe(START_TIME_MS + 60_000);
 });
