@@ -68,6 +68,12 @@ export class ReplayApp {
     await this.requests.waitUntilIdle();
   }
 
+  /** Makes the app write its active trip and unsaved faults. The clock does not advance. */
+  async sendToBackground(): Promise<void> {
+    this.services.device.isForeground.emit(false);
+    await this.requests.waitUntilIdle();
+  }
+
   /** The simulated clock does not advance meanwhile. */
   async waitRealTime(durationMs: number): Promise<void> {
     await setRealTimeout(durationMs);

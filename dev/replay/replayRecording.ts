@@ -46,6 +46,7 @@ export async function replayRecording(
       next = await events.next();
     }
 
+    await app.sendToBackground();
     if (server) await drainQueue(app, log);
     return readReport(app);
   } finally {

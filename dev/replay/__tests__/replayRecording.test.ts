@@ -51,6 +51,20 @@ describe('report', () => {
     ]);
   });
 
+  it('has the active trip as of the last frame', async () => {
+    const report = await replayLines(buildDrive(44));
+
+    expect(report.trips).toMatchObject([{ state: 'active', distanceKm: 0.86, durationSec: 43 }]);
+  });
+
+  it("has a fault's lastSeen as of the last frame", async () => {
+    const dtc = [{ spn: 100, fmi: 1 }];
+
+    const report = await replayLines([0, 1, 2].map((second) => buildFrame(second, { dtc })));
+
+    expect(report.faults).toMatchObject([{ lastSeen: '2026-05-02T10:00:02.000Z' }]);
+  });
+
   it("lists faults oldest first with the driver's text", async () => {
     const report = await replayLines([
       buildFrame(0, { dtc: [{ spn: 520999, fmi: 2 }] }),

@@ -42,6 +42,24 @@ describe('writes', () => {
     expect(getFaultRows(app)).toMatchObject([{ lastSeen: START_TIME_MS + 19_000 }]);
   });
 
+  it('save lastSeen when the app goes to the background', async () => {
+    await app.sendFrames(3, { dtc: [WARNING_DTC] });
+
+    app.services.device.isForeground.emit(false);
+    await app.advanceTime(0);
+
+    expect(getFaultRows(app)).toMatchObject([{ lastSeen: START_TIME_MS + 2_000 }]);
+  });
+
+  it('skip a saved fault when the app goes to the background', async () => {
+    await app.sendFrames(1, { dtc: [WARNING_DTC] });
+
+    app.services.device.isForeground.emit(false);
+    await app.advanceTime(0);
+
+    expect(getFaultRows(app)).toMatchObject([{ revision: 1 }]);
+  });
+
   it('stop while no frame arrives', async () => {
     await app.sendFrames(20, { dtc: [WARNING_DTC] });
 

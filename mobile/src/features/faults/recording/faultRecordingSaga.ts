@@ -5,6 +5,7 @@ import { call, fork, put, take, type SagaGenerator } from 'typed-redux-saga';
 import type { TruckContext } from '@/app/sagaContext';
 import { clockTicked } from '@/features/clock/clockActions';
 import { waitForDuration } from '@/features/clock/clockSaga';
+import { appBackgrounded } from '@/features/device/deviceSlice';
 import { hasEngineData, type Frame } from '@/features/link/frames/frame';
 import { frameReceived, linkConnected } from '@/features/link/linkSlice';
 import { consumeActions } from '@/lib/consumeActions';
@@ -19,7 +20,13 @@ import { hasRecentSound } from '../rules/alertRules';
 import { applyFrame, getNewReports } from '../rules/faultLifeCycle';
 import { applyPushedFault, applyStoredFaults, getTrackedFaults } from '../rules/faultTracker';
 import { createPushedFault, createReportedFaults } from './createFaults';
-import { isSaveDue, readStoredFaults, saveFaults, STORAGE_RETRY_MS } from './faultStorageSaga';
+import {
+  hasUnsavedChanges,
+  isSaveDue,
+  readStoredFaults,
+  saveFaults,
+  STORAGE_RETRY_MS,
+} from './faultStorageSaga';
 import { commitUpdate } from './faultUpdateSaga';
 import { createRecorderState, type FaultRecorderState } from './recorderState';
 
@@ -28,6 +35,7 @@ const ACTION_TYPES = [
   clockTicked.type,
   linkConnected.type,
   pushMessageReceived.type,
+  appBackgrounded.type,
 ];
 
 function* handleFrame(
@@ -58,6 +66,11 @@ function* handlePushMessage(
   yield* commitUpdate(context, state, applyPushedFault(state.tracker, fault), nowMs);
 }
 
+/** Phones kill a background app without notice, so that transition does not wait for an interval. */
+function shouldSave(state: FaultRecorderState, action: Action): boolean {
+  return appBackgrounded.match(action) ? hasUnsavedChanges(state) : isSaveDue(state, Date.now());
+}
+
 function* handleAction(
   context: TruckContext,
   state: FaultRecorderState,
@@ -69,7 +82,7 @@ function* handleAction(
     yield* handlePushMessage(context, state, action.payload);
   } else if (linkConnected.match(action)) {
     state.tracker = { ...state.tracker, lastDataAtMs: null };
-  } else if (isSaveDue(state, Date.now())) {
+  } else if (shouldSave(state, action)) {
     yield* fork(saveFaults, context, state, { isUrgent: false });
   }
 }

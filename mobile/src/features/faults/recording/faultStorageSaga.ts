@@ -37,6 +37,10 @@ export async function readStoredFaults({
   };
 }
 
+export function hasUnsavedChanges(state: FaultRecorderState): boolean {
+  return state.hasSaveFailed || state.unsavedFaults.size > 0;
+}
+
 /** Unsaved `lastSeen` values are written once a minute, and when engine data stops. */
 export function isSaveDue(state: FaultRecorderState, nowMs: number): boolean {
   const sinceAttemptMs = Math.abs(nowMs - state.saveAttemptedAtMs);

@@ -60,6 +60,59 @@ it('writes a trip every 5 s under a 10 Hz gateway', async () => {
   expect(app.getRows(TRIPS_SQL)[0].revision - revision).toBe(4);
 });
 
+describe('going to the background', () => {
+  async function sendToBackground(app) {
+    app.services.device.isForeground.emit(false);
+    await app.advanceTime(0);
+  }
+
+  it("writes the trip's latest totals", async () => {
+    const app = await startOfflineApp();
+    await driveTruck(app, 54);
+
+    await sendToBackground(app);
+
+    expect(app.getRows(TRIPS_SQL)).toMatchObject([{ distanceKm: 1.06, durationSec: 54 }]);
+  });
+
+  it("writes the trip's latest points", async () => {
+    const app = await startOfflineApp();
+    await driveTruck(app, 43, { hasPosition: true });
+
+    await sendToBackground(app);
+
+    expect(app.getRows('SELECT * FROM trip_points')).toHaveLength(9);
+  });
+
+  it('queues the trip', async () => {
+    const app = await startOfflineApp();
+    await driveTruck(app, 54);
+    app.sqliteFile.exec('DELETE FROM sync_queue');
+
+    await sendToBackground(app);
+
+    expect(app.getRows('SELECT entity FROM sync_queue')).toEqual([{ entity: 'trip' }]);
+  });
+
+  it('writes a frame that arrived during an earlier write', async () => {
+    const app = await startOfflineApp();
+    app.runtime.store.dispatch(tripStartRequested());
+    app.services.gateway.sendText(JSON.stringify({ gw: SEED_TRUCK.gatewayId, spd: 5 }));
+
+    await sendToBackground(app);
+
+    expect(app.getRows(TRIPS_SQL)).toMatchObject([{ topSpeedKph: 5 }]);
+  });
+
+  it('writes no checkpoint between trips', async () => {
+    const app = await startOfflineApp();
+
+    await sendToBackground(app);
+
+    expect(app.getRows("SELECT * FROM key_values WHERE key LIKE 'tripRecorder:%'")).toEqual([]);
+  });
+});
+
 describe('after a restart', () => {
   it('continues the trip with the distance driven meanwhile', async () => {
     const app = await startOfflineApp();

@@ -23,6 +23,7 @@ export class TripWriter {
   private points: TripPoint[] = [];
   private attemptedAtMs = 0;
   private hasFailed = false;
+  private isFlushRequested = false;
   private lastQueued: { tripId: string; atMs: number } | null = null;
 
   constructor(
@@ -39,7 +40,14 @@ export class TripWriter {
     this.points.push(...points);
   }
 
+  /** Makes the next write due at once, and has it queue the active trip. */
+  requestFlush(): void {
+    this.isFlushRequested = true;
+  }
+
   isWriteDue(state: TripRecorderState, nowMs: number): boolean {
+    if (this.isFlushRequested) return true;
+
     const elapsedMs = Math.abs(nowMs - this.attemptedAtMs);
     if (this.hasFailed) return elapsedMs >= CHECKPOINT_INTERVAL_MS;
     if (this.endedTrips.length > 0 || this.points.length > 0) return true;
@@ -58,8 +66,10 @@ export class TripWriter {
     const points = this.points.slice(0, MAX_POINTS_PER_WRITE);
     const trips = activeTrip ? [...endedTrips, activeTrip] : endedTrips;
     const isNewTrip = activeTrip !== null && activeTrip.id !== this.lastQueued?.tripId;
-    const shouldQueueActiveTrip = isNewTrip || this.hasQueueIntervalElapsed(nowMs);
+    const shouldQueueActiveTrip =
+      isNewTrip || this.isFlushRequested || this.hasQueueIntervalElapsed(nowMs);
 
+    this.isFlushRequested = false;
     this.attemptedAtMs = nowMs;
     const isSaved = yield* saveRecords(this.database, {
       write: async (transaction) => {

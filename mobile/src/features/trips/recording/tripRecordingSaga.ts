@@ -2,6 +2,7 @@ import { buffers, type Task } from 'redux-saga';
 import { call, fork, put, select, take, type SagaGenerator } from 'typed-redux-saga';
 
 import type { SessionContext, TruckContext } from '@/app/sagaContext';
+import { appBackgrounded } from '@/features/device/deviceSlice';
 import { phonePositionAccepted, truckPositionRestored } from '@/features/location/locationSlice';
 import { consumeActions } from '@/lib/consumeActions';
 import { logError } from '@/lib/logError';
@@ -25,6 +26,8 @@ import {
 import { EVENT_ACTION_TYPES, toTripEvent } from './tripEventActions';
 import { loadRecording, saveTripAsEnded } from './tripRestoreSaga';
 import { TripWriter } from './TripWriter';
+
+const ACTION_TYPES = [...EVENT_ACTION_TYPES, appBackgrounded.type];
 
 interface Recording {
   readonly context: TruckContext;
@@ -82,15 +85,15 @@ function* handleEvent(recording: Recording, event: TripEvent): SagaGenerator<voi
     yield* put(phonePositionAccepted(truckPosition));
   }
   if (points) yield* recordPoints(recording, points);
+}
 
-  if (!recording.writeTask?.isRunning() && writer.isWriteDue(state, Date.now())) {
-    recording.writeTask = yield* fork(writeDueChanges, recording);
-  }
+function shouldStartWrite({ writer, writeTask, state }: Recording): boolean {
+  return !writeTask?.isRunning() && writer.isWriteDue(state, Date.now());
 }
 
 /** Connects the trip rules to the store and to SQLite. */
 export function* recordTrips(context: TruckContext): SagaGenerator<void> {
-  yield* consumeActions(EVENT_ACTION_TYPES, buffers.expanding(), function* (actions) {
+  yield* consumeActions(ACTION_TYPES, buffers.expanding(), function* (actions) {
     const initialTick: TripEvent = { type: 'tick', phoneTimeMs: Date.now() };
     const { state, activeTrip, route } = yield* loadRecording(context);
     const recording: Recording = {
@@ -107,7 +110,17 @@ export function* recordTrips(context: TruckContext): SagaGenerator<void> {
     yield* put(recordingRestored({ activeTrip: restoredTrip, route: restoredTrip ? route : [] }));
 
     while (true) {
-      yield* handleEvent(recording, toTripEvent(yield* take(actions)));
+      if (shouldStartWrite(recording)) {
+        recording.writeTask = yield* fork(writeDueChanges, recording);
+      }
+
+      const action = yield* take(actions);
+      if (action.type !== appBackgrounded.type) {
+        yield* handleEvent(recording, toTripEvent(action));
+      } else if (recording.state.progress) {
+        // Phones kill a background app without notice.
+        recording.writer.requestFlush();
+      }
     }
   });
 }
