@@ -1,4 +1,4 @@
-import { createAction, createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSelector, type Action } from '@reduxjs/toolkit';
 
 import { truckReleased } from '@/features/assignment/assignmentSlice';
 import type { PushMessage } from '@/services/push/PushGateway';
@@ -18,66 +18,67 @@ interface FaultsState {
   pendingTap: NotificationTap | null;
 }
 
+interface StateWithFaults {
+  faults: FaultsState;
+}
+
 const initialState: FaultsState = { activeFaults: [], alertFaultIds: [], pendingTap: null };
 
 export const pushMessageReceived = createAction<PushMessage>('faults/pushMessageReceived');
 export const notificationTapped = createAction<{ notificationId: string }>(
   'faults/notificationTapped',
 );
+export const activeFaultsChanged = createAction<FaultEvent[]>('faults/activeFaultsChanged');
+export const faultsCleared = createAction<FaultEvent[]>('faults/faultsCleared');
+export const alertsRaised = createAction<{ faultIds: string[] }>('faults/alertsRaised');
+export const alertDismissed = createAction<{ faultId: string }>('faults/alertDismissed');
+export const tapResolved = createAction<NotificationTap>('faults/tapResolved');
+export const tapHandled = createAction('faults/tapHandled');
 
-const selectSortedFaults = createSelector(
-  (state: FaultsState) => state.activeFaults,
+function addAlerts(state: FaultsState, faultIds: string[]): FaultsState {
+  return { ...state, alertFaultIds: [...new Set([...state.alertFaultIds, ...faultIds])] };
+}
+
+function removeAlerts(state: FaultsState, clearedFaults: FaultEvent[]): FaultsState {
+  const clearedIds = new Set(clearedFaults.map((fault) => fault.id));
+  return { ...state, alertFaultIds: state.alertFaultIds.filter((id) => !clearedIds.has(id)) };
+}
+
+/** Also dismisses every non-critical alert. Each other critical fault keeps its own. */
+function dismissAlert(state: FaultsState, faultId: string): FaultsState {
+  const keptIds = state.activeFaults
+    .filter((fault) => fault.severity === 'critical' && fault.id !== faultId)
+    .map((fault) => fault.id);
+  return { ...state, alertFaultIds: state.alertFaultIds.filter((id) => keptIds.includes(id)) };
+}
+
+function reducer(state: FaultsState = initialState, action: Action): FaultsState {
+  if (activeFaultsChanged.match(action)) return { ...state, activeFaults: action.payload };
+  if (faultsCleared.match(action)) return removeAlerts(state, action.payload);
+  if (alertsRaised.match(action)) return addAlerts(state, action.payload.faultIds);
+  if (alertDismissed.match(action)) return dismissAlert(state, action.payload.faultId);
+  if (tapResolved.match(action)) return { ...state, pendingTap: action.payload };
+  if (tapHandled.match(action)) return { ...state, pendingTap: null };
+  return truckReleased.match(action) ? initialState : state;
+}
+
+/** A plain reducer: `lastSeen` changes every second, where Immer's drafts are too slow. */
+export const faultsSlice = { reducerPath: 'faults', reducer } as const;
+
+/** The assigned truck's active faults, most severe first. */
+export const selectActiveFaults = createSelector(
+  (state: StateWithFaults) => state.faults.activeFaults,
   (faults) => [...faults].sort(compareBySeverity),
 );
 
-export const faultsSlice = createSlice({
-  name: 'faults',
-  initialState,
-  reducers: {
-    activeFaultsChanged(state, action: PayloadAction<FaultEvent[]>) {
-      state.activeFaults = action.payload;
-    },
-    faultsCleared(state, action: PayloadAction<FaultEvent[]>) {
-      const clearedIds = new Set(action.payload.map((fault) => fault.id));
-      state.alertFaultIds = state.alertFaultIds.filter((id) => !clearedIds.has(id));
-    },
-    alertsRaised(state, action: PayloadAction<{ faultIds: string[] }>) {
-      state.alertFaultIds = [...new Set([...state.alertFaultIds, ...action.payload.faultIds])];
-    },
-    /** Also dismisses every non-critical alert. Each other critical fault keeps its own. */
-    alertDismissed(state, action: PayloadAction<{ faultId: string }>) {
-      const otherCriticalIds = state.activeFaults
-        .filter((fault) => fault.severity === 'critical' && fault.id !== action.payload.faultId)
-        .map((fault) => fault.id);
-      state.alertFaultIds = state.alertFaultIds.filter((id) => otherCriticalIds.includes(id));
-    },
-    tapResolved(state, action: PayloadAction<NotificationTap>) {
-      state.pendingTap = action.payload;
-    },
-    tapHandled(state) {
-      state.pendingTap = null;
-    },
-  },
-  extraReducers(builder) {
-    builder.addCase(truckReleased, () => initialState);
-  },
-  selectors: {
-    /** The assigned truck's active faults, most severe first. */
-    selectActiveFaults: selectSortedFaults,
-    selectActiveFaultCount: (state) => state.activeFaults.length,
-    selectAlertFaultIds: (state) => state.alertFaultIds,
-    selectPendingTap: (state) => state.pendingTap,
-  },
-});
+export function selectActiveFaultCount(state: StateWithFaults): number {
+  return state.faults.activeFaults.length;
+}
 
-export const {
-  activeFaultsChanged,
-  faultsCleared,
-  alertsRaised,
-  alertDismissed,
-  tapResolved,
-  tapHandled,
-} = faultsSlice.actions;
+export function selectAlertFaultIds(state: StateWithFaults): string[] {
+  return state.faults.alertFaultIds;
+}
 
-export const { selectActiveFaults, selectActiveFaultCount, selectAlertFaultIds, selectPendingTap } =
-  faultsSlice.selectors;
+export function selectPendingTap(state: StateWithFaults): NotificationTap | null {
+  return state.faults.pendingTap;
+}

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, type Action } from '@reduxjs/toolkit';
 
 import type { Backoff } from './backoff';
 import type { QueueCounts } from './queueRepository';
@@ -9,6 +9,10 @@ interface SyncState extends QueueCounts, SyncStatus {
   isSyncing: boolean;
   /** The items accepted so far in a drain of several batches, or 0. */
   drainedCount: number;
+}
+
+interface StateWithSync {
+  sync: SyncState;
 }
 
 interface BatchResult {
@@ -29,56 +33,58 @@ const initialState: SyncState = {
 
 const NOT_SYNCING = { isSyncing: false, drainedCount: 0 };
 
-export const syncSlice = createSlice({
-  name: 'sync',
-  initialState,
-  reducers: {
-    syncStatusRestored(state, action: PayloadAction<QueueCounts & SyncStatus>) {
-      Object.assign(state, action.payload);
-    },
-    recordsQueued(state, action: PayloadAction<{ counts: QueueCounts; isUrgent: boolean }>) {
-      Object.assign(state, action.payload.counts);
-    },
-    /** The driver tapped Sync now. */
-    syncRequested(state) {
-      state.isSyncing = true;
-    },
-    /** Sync now has started, and the failed items are pending again. */
-    itemsReleased(state, action: PayloadAction<QueueCounts>) {
-      Object.assign(state, action.payload, { isSyncing: true });
-    },
-    batchUploaded(state, { payload }: PayloadAction<BatchResult>) {
-      Object.assign(state, payload.counts);
-      state.lastSyncAtMs = payload.nowMs;
-      state.backoff = null;
-      state.isSyncing = payload.hasMore;
-      state.drainedCount = payload.hasMore ? state.drainedCount + payload.acceptedCount : 0;
-    },
-    /** No item was ready to upload. */
-    uploadSkipped(state) {
-      Object.assign(state, NOT_SYNCING, { backoff: null });
-    },
-    uploadFailed(state, action: PayloadAction<Backoff>) {
-      Object.assign(state, NOT_SYNCING, { backoff: action.payload });
-    },
-  },
-  selectors: {
-    selectSync: (state) => state,
-    selectPendingCount: (state) => state.pendingCount,
-    selectIsSyncing: (state) => state.isSyncing,
-    selectUnsyncedCount: (state) => state.pendingCount + state.failedCount,
-  },
-});
+export const syncStatusRestored = createAction<QueueCounts & SyncStatus>('sync/syncStatusRestored');
+export const recordsQueued = createAction<{ counts: QueueCounts; isUrgent: boolean }>(
+  'sync/recordsQueued',
+);
+export const batchUploaded = createAction<BatchResult>('sync/batchUploaded');
+export const uploadFailed = createAction<Backoff>('sync/uploadFailed');
 
-export const {
-  syncStatusRestored,
-  recordsQueued,
-  syncRequested,
-  itemsReleased,
-  batchUploaded,
-  uploadSkipped,
-  uploadFailed,
-} = syncSlice.actions;
+/** The driver tapped Sync now. */
+export const syncRequested = createAction('sync/syncRequested');
 
-export const { selectSync, selectPendingCount, selectIsSyncing, selectUnsyncedCount } =
-  syncSlice.selectors;
+/** Sync now has started, and the failed items are pending again. */
+export const itemsReleased = createAction<QueueCounts>('sync/itemsReleased');
+
+/** No item was ready to upload. */
+export const uploadSkipped = createAction('sync/uploadSkipped');
+
+function applyBatchResult(state: SyncState, result: BatchResult): SyncState {
+  return {
+    ...result.counts,
+    lastSyncAtMs: result.nowMs,
+    backoff: null,
+    isSyncing: result.hasMore,
+    drainedCount: result.hasMore ? state.drainedCount + result.acceptedCount : 0,
+  };
+}
+
+function reducer(state: SyncState = initialState, action: Action): SyncState {
+  if (recordsQueued.match(action)) return { ...state, ...action.payload.counts };
+  if (syncStatusRestored.match(action)) return { ...state, ...action.payload };
+  if (syncRequested.match(action)) return { ...state, isSyncing: true };
+  if (itemsReleased.match(action)) return { ...state, ...action.payload, isSyncing: true };
+  if (batchUploaded.match(action)) return applyBatchResult(state, action.payload);
+  if (uploadSkipped.match(action)) return { ...state, ...NOT_SYNCING, backoff: null };
+  if (uploadFailed.match(action)) return { ...state, ...NOT_SYNCING, backoff: action.payload };
+  return state;
+}
+
+/** A plain reducer: it runs for every write, where `createSlice`'s Immer drafts are too slow. */
+export const syncSlice = { reducerPath: 'sync', reducer } as const;
+
+export function selectSync(state: StateWithSync): SyncState {
+  return state.sync;
+}
+
+export function selectPendingCount(state: StateWithSync): number {
+  return state.sync.pendingCount;
+}
+
+export function selectIsSyncing(state: StateWithSync): boolean {
+  return state.sync.isSyncing;
+}
+
+export function selectUnsyncedCount({ sync }: StateWithSync): number {
+  return sync.pendingCount + sync.failedCount;
+}
