@@ -2,15 +2,26 @@
 const MAX_FRAME_BYTES = 16 * 1024;
 const MAX_FRAME_DEPTH = 32;
 
-/** A brace, a quote, an escaped quote or backslash, or a backslash that ends the text. */
-const TOKEN_PATTERN = /[{}"]|\\["\\]|\\$/g;
+/** A UTF-16 code unit takes at most this many bytes in UTF-8. */
+const MAX_BYTES_PER_CODE_UNIT = 3;
+
+/**
+ * A quoted word, a brace, a quote, an escaped quote or backslash, or a backslash that ends the text.
+ * A quoted word, such as a key, needs no handling: its two quotes cancel out.
+ */
+const TOKEN_PATTERN = /"\w*"|[{}"]|\\["\\]|\\$/g;
 
 const textEncoder = new TextEncoder();
 
 export type JsonObject = Record<string, unknown>;
 
+function isOversized(text: string): boolean {
+  if (text.length * MAX_BYTES_PER_CODE_UNIT <= MAX_FRAME_BYTES) return false;
+  return textEncoder.encode(text).length > MAX_FRAME_BYTES;
+}
+
 function parseCandidate(text: string): JsonObject | null {
-  if (!text.includes('"gw"') || textEncoder.encode(text).length > MAX_FRAME_BYTES) return null;
+  if (!text.includes('"gw"') || isOversized(text)) return null;
   try {
     return JSON.parse(text) as JsonObject;
   } catch {
