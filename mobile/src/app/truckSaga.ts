@@ -69,7 +69,7 @@ function* recordUntilTruckChange(
 
 /** Records the assigned truck. The store gets a new truck only after the old one is released. */
 export function* followAssignedTruck(context: SessionContext): SagaGenerator<void> {
-  yield* consumeActions([profileReceived.type], buffers.sliding(1), function* (profileActions) {
+  yield* consumeActions(profileReceived.match, buffers.sliding(1), function* (profileActions) {
     while (true) {
       const truck = yield* select(selectAssignedTruck);
       const profile = truck

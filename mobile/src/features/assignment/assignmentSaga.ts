@@ -12,6 +12,7 @@ import { syncRequested } from '@/features/sync/syncSlice';
 import { formatMessage } from '@/i18n';
 import { consumeActions } from '@/lib/consumeActions';
 import { logError } from '@/lib/logError';
+import { matchTypes } from '@/lib/matchTypes';
 import { MINUTE_MS } from '@/lib/time';
 import { toRequestFailure } from '@/services/api/ApiError';
 import type { LocalNotification } from '@/services/notifications/NotificationService';
@@ -83,7 +84,7 @@ function* checkAssignment(context: SessionContext): SagaGenerator<void> {
 /** Starts from the stored profile, so that the app works offline, then follows the server's. */
 export function* watchAssignment(context: SessionContext): SagaGenerator<void> {
   yield* loadStoredProfile(context);
-  yield* consumeActions(CHECK_TRIGGERS, buffers.sliding(1), function* (triggers) {
+  yield* consumeActions(matchTypes(CHECK_TRIGGERS), buffers.sliding(1), function* (triggers) {
     while (true) {
       yield* checkAssignment(context);
       const profile = yield* select(selectProfile);

@@ -14,6 +14,7 @@ import { permissionsRead } from '@/features/permissions/permissionsSlice';
 import { formatMessage } from '@/i18n';
 import { consumeActions } from '@/lib/consumeActions';
 import { logError } from '@/lib/logError';
+import { matchTypes } from '@/lib/matchTypes';
 import type {
   BackgroundService,
   ServiceNotification,
@@ -62,7 +63,7 @@ export function* runBackgroundService({ services }: SessionContext): SagaGenerat
 
   let shownTitle: string | null = null;
   try {
-    yield* consumeActions(UPDATE_TRIGGERS, buffers.sliding(1), function* (triggers) {
+    yield* consumeActions(matchTypes(UPDATE_TRIGGERS), buffers.sliding(1), function* (triggers) {
       while (true) {
         const notification = buildNotification(yield* select(selectAssignedTruck));
         if (notification.title !== shownTitle && (yield* select(selectShouldServiceRun))) {

@@ -1,8 +1,9 @@
+import type { Action } from '@reduxjs/toolkit';
 import { channel, type Channel } from 'redux-saga';
 import { fork, put, select, take, type SagaGenerator } from 'typed-redux-saga';
 
 import type { TruckContext } from '@/app/sagaContext';
-import { clockTicked, TICK_INTERVAL_MS } from '@/features/clock/clockActions';
+import { clockTicked } from '@/features/clock/clockActions';
 import { appBackgrounded, appForegrounded } from '@/features/device/deviceSlice';
 import { permissionsRead } from '@/features/permissions/permissionsSlice';
 import { matchTypes } from '@/lib/matchTypes';
@@ -20,7 +21,12 @@ import {
   selectConnection,
 } from './linkSlice';
 import { openFrameStream } from './openFrameStream';
-import { getNextDeadlineMs, getStatusAt } from './rules/linkDeadlines';
+import {
+  getNextDeadlineMs,
+  getStatusAt,
+  hasDeadlineByNextTick,
+  wasClockSetBack,
+} from './rules/linkDeadlines';
 import { applyLinkEvent, getConnectMode, type LinkEvent } from './rules/linkRules';
 import {
   getConnectionState,
@@ -38,12 +44,12 @@ const CONDITION_TRIGGERS = [
 ];
 
 function* forwardAction(
-  actionType: string,
+  pattern: (action: Action) => boolean,
   events: Channel<LinkEvent>,
   event: LinkEvent,
 ): SagaGenerator<void> {
   while (true) {
-    yield* take(actionType);
+    yield* take(pattern);
     events.put(event);
   }
 }
@@ -65,6 +71,13 @@ function* runLinkRules(context: TruckContext, events: Channel<LinkEvent>): SagaG
   let closeStream: Unsubscribe | undefined;
   let deadlineTimer: ReturnType<typeof setTimeout> | undefined;
 
+  function isRelevantTick(action: Action): boolean {
+    if (!clockTicked.match(action)) return false;
+    const { nowMs } = action.payload;
+    return hasDeadlineByNextTick(state, nowMs) || wasClockSetBack(state, nowMs);
+  }
+
+  yield* fork(() => forwardAction(isRelevantTick, events, { type: 'tick' }));
   try {
     while (true) {
       const event = yield* take(events);
@@ -82,8 +95,8 @@ function* runLinkRules(context: TruckContext, events: Channel<LinkEvent>): SagaG
 
       // Only a deadline that may come before the next tick needs a timer of its own.
       clearTimeout(deadlineTimer);
-      const remainingMs = getNextDeadlineMs(state) - nowMs;
-      if (remainingMs <= TICK_INTERVAL_MS) {
+      if (hasDeadlineByNextTick(state, nowMs)) {
+        const remainingMs = getNextDeadlineMs(state) - nowMs;
         deadlineTimer = setTimeout(() => events.put({ type: 'tick' }), remainingMs);
       }
 
@@ -107,8 +120,7 @@ function* runLinkRules(context: TruckContext, events: Channel<LinkEvent>): SagaG
 export function* maintainLink(context: TruckContext): SagaGenerator<void> {
   const events = channel<LinkEvent>();
   yield* fork(runLinkRules, context, events);
-  yield* fork(() => forwardAction(clockTicked.type, events, { type: 'tick' }));
-  yield* fork(() => forwardAction(linkRetryRequested.type, events, { type: 'retryRequested' }));
+  yield* fork(() => forwardAction(linkRetryRequested.match, events, { type: 'retryRequested' }));
   yield* fork(forwardConditions, events);
   yield* fork(watchBluetooth, context.services.gateway);
 }

@@ -13,6 +13,7 @@ import {
 } from '@/features/trips/tripsSlice';
 import { consumeActions } from '@/lib/consumeActions';
 import { logError } from '@/lib/logError';
+import { matchTypes } from '@/lib/matchTypes';
 import type { LocationService } from '@/services/location/LocationService';
 
 import { trackingStatusRead } from './locationSlice';
@@ -49,7 +50,7 @@ function stopTracking(location: LocationService): void {
 /** Tracks the phone during a trip, and at no other time. */
 export function* trackDuringTrips(location: LocationService): SagaGenerator<void> {
   try {
-    yield* consumeActions(TRACKING_TRIGGERS, buffers.sliding(1), function* (triggers) {
+    yield* consumeActions(matchTypes(TRACKING_TRIGGERS), buffers.sliding(1), function* (triggers) {
       // Tracking outlives a killed process. Stopped before its trip is restored, it might not be
       // allowed to start again in the background.
       while (yield* select(selectIsRestoringTrip)) yield* take(triggers);

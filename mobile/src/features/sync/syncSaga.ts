@@ -1,3 +1,4 @@
+import type { Action } from '@reduxjs/toolkit';
 import { buffers } from 'redux-saga';
 import { call, flush, put, race, select, take, type SagaGenerator } from 'typed-redux-saga';
 
@@ -15,9 +16,10 @@ import { uploadNextBatch } from './uploadSaga';
 import {
   applyTrigger,
   isUploadDue,
+  isUploadTrigger,
   scheduleFirstUpload,
   scheduleUpload,
-  UPLOAD_TRIGGERS,
+  type UploadSchedule,
 } from './uploadSchedule';
 
 const FLUSH_TIMEOUT_MS = 3_000;
@@ -34,11 +36,14 @@ function* restoreSyncStatus(database: Database): SagaGenerator<void> {
 
 /** Uploads the queue, one batch at a time, for as long as the session lasts. */
 export function* runSync(context: SessionContext): SagaGenerator<void> {
-  yield* consumeActions(UPLOAD_TRIGGERS, buffers.expanding(), function* (triggers) {
+  let schedule: UploadSchedule | null = null;
+  const isTrigger = (action: Action): boolean => isUploadTrigger(schedule, action);
+
+  yield* consumeActions(isTrigger, buffers.expanding(), function* (triggers) {
     const isOnline = yield* select(selectIsOnline);
     yield* restoreSyncStatus(context.database);
     const { backoff: storedBackoff } = yield* select(selectSync);
-    let schedule = scheduleFirstUpload(storedBackoff, isOnline, Date.now());
+    schedule = scheduleFirstUpload(storedBackoff, isOnline, Date.now());
 
     while (true) {
       const bufferedTriggers = yield* flush(triggers);

@@ -19,10 +19,7 @@ const CONNECTION_FAILURES: FailureReason[] = ['network', 'timeout', 'unexpectedR
 /** The failures that say nothing about a session that starts later. */
 const SESSION_BOUND_FAILURES: FailureReason[] = ['offline', 'unauthorized'];
 
-/** The actions after which an upload can be due. */
-export const UPLOAD_TRIGGERS = [
-  clockTicked.type,
-  recordsQueued.type,
+const TRIGGER_TYPES: string[] = [
   syncRequested.type,
   appForegrounded.type,
   networkConnected.type,
@@ -30,7 +27,7 @@ export const UPLOAD_TRIGGERS = [
 ];
 
 /** The next upload is due `delayMs` after `sinceMs`. */
-interface UploadSchedule {
+export interface UploadSchedule {
   sinceMs: number;
   delayMs: number;
   backoff: Backoff | null;
@@ -70,6 +67,15 @@ export function isUploadDue({ sinceMs, delayMs }: UploadSchedule, nowMs: number)
   return elapsedMs >= delayMs || elapsedMs < 0;
 }
 
+/** Whether `action` can change `schedule`, or is a tick at which its upload is due. */
+export function isUploadTrigger(schedule: UploadSchedule | null, action: Action): boolean {
+  if (clockTicked.match(action)) {
+    return schedule !== null && isUploadDue(schedule, action.payload.nowMs);
+  }
+  if (recordsQueued.match(action)) return action.payload.isUrgent;
+  return TRIGGER_TYPES.includes(action.type);
+}
+
 /** Shortens the wait to `maxDelayMs`, but not below the server's Retry-After. */
 function limitDelay(schedule: UploadSchedule, maxDelayMs: number): UploadSchedule {
   const limitMs = Math.max(maxDelayMs, schedule.backoff?.retryAfterMs ?? 0);
@@ -84,11 +90,11 @@ function applyNetworkConnected(schedule: UploadSchedule): UploadSchedule {
   return canHelp ? limitDelay(schedule, UPLOAD_INTERVAL_MS) : schedule;
 }
 
+/** Applies an `action` that `isUploadTrigger` accepted. */
 export function applyTrigger(schedule: UploadSchedule, action: Action): UploadSchedule {
-  if (recordsQueued.match(action) && action.payload.isUrgent) {
-    return limitDelay(schedule, schedule.backoff ? UPLOAD_INTERVAL_MS : 0);
-  }
   switch (action.type) {
+    case recordsQueued.type:
+      return limitDelay(schedule, schedule.backoff ? UPLOAD_INTERVAL_MS : 0);
     case syncRequested.type:
       return { ...schedule, delayMs: 0, isRequestedByDriver: true };
     case appForegrounded.type:

@@ -1,7 +1,8 @@
+import type { Action, PayloadAction } from '@reduxjs/toolkit';
 import { fork, select, take, type SagaGenerator } from 'typed-redux-saga';
 
 import type { TruckContext } from '@/app/sagaContext';
-import { hasEngineData } from '@/features/link/frames/frame';
+import { hasEngineData, type Frame } from '@/features/link/frames/frame';
 import { frameReceived } from '@/features/link/linkSlice';
 import { selectCurrentPosition } from '@/features/location/locationSlice';
 import { saveRecords } from '@/features/sync/saveRecords';
@@ -34,17 +35,23 @@ function* saveReading(
   });
 }
 
+function getIntervalIndex(frame: Frame): number {
+  return Math.floor(frame.receivedAtMs / READING_INTERVAL_MS);
+}
+
 /** Stores a Reading at the first frame of each 5 s interval of the clock, so jitter adds no drift. */
 export function* recordReadings(context: TruckContext): SagaGenerator<void> {
   const createReadingId = createUuidSequence(() => context.services.crypto.createUuid());
   let lastIntervalIndex: number | null = null;
 
-  while (true) {
-    const { payload: frame } = yield* take(frameReceived.match);
-    const intervalIndex = Math.floor(frame.receivedAtMs / READING_INTERVAL_MS);
-    if (intervalIndex === lastIntervalIndex || !hasEngineData(frame)) continue;
+  function isFirstDataOfInterval(action: Action): action is PayloadAction<Frame> {
+    if (!frameReceived.match(action)) return false;
+    return getIntervalIndex(action.payload) !== lastIntervalIndex && hasEngineData(action.payload);
+  }
 
-    lastIntervalIndex = intervalIndex;
+  while (true) {
+    const { payload: frame } = yield* take(isFirstDataOfInterval);
+    lastIntervalIndex = getIntervalIndex(frame);
     yield* fork(saveReading, context, createReadingId(), frame.receivedAtMs);
   }
 }

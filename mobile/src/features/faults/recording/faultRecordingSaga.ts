@@ -32,7 +32,6 @@ import { createRecorderState, type FaultRecorderState } from './recorderState';
 
 const ACTION_TYPES = [
   frameReceived.type,
-  clockTicked.type,
   linkConnected.type,
   pushMessageReceived.type,
   appBackgrounded.type,
@@ -111,7 +110,12 @@ function* retryRestore(context: TruckContext, state: FaultRecorderState): SagaGe
 export function* recordFaults(context: TruckContext): SagaGenerator<void> {
   const state = createRecorderState();
 
-  yield* consumeActions(ACTION_TYPES, buffers.expanding(), function* (actions) {
+  function needsHandling(action: Action): boolean {
+    if (clockTicked.match(action)) return isSaveDue(state, action.payload.nowMs);
+    return ACTION_TYPES.includes(action.type);
+  }
+
+  yield* consumeActions(needsHandling, buffers.expanding(), function* (actions) {
     yield* fork(watchPushMessages, context.services.push);
     try {
       yield* restoreFaults(context, state);

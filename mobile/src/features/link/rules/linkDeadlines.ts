@@ -1,3 +1,4 @@
+import { TICK_INTERVAL_MS } from '@/features/clock/clockActions';
 import { MINUTE_MS, SECOND_MS } from '@/lib/time';
 
 import type { ConnectionStatus, LinkState } from './linkState';
@@ -61,4 +62,12 @@ export function getPhaseDeadlineMs(state: LinkState): number {
 export function getNextDeadlineMs(state: LinkState): number {
   const statusDeadlineMs = state.silentSinceMs + STATUS_TIMEOUTS_MS[state.status];
   return Math.min(statusDeadlineMs, getPhaseDeadlineMs(state));
+}
+
+export function hasDeadlineByNextTick(state: LinkState, nowMs: number): boolean {
+  return getNextDeadlineMs(state) - nowMs <= TICK_INTERVAL_MS;
+}
+
+export function wasClockSetBack(state: LinkState, nowMs: number): boolean {
+  return nowMs < state.silentSinceMs || nowMs < state.phaseStartedAtMs;
 }

@@ -7,6 +7,7 @@ import {
   hasConnectTimedOut,
   hasFrameTimedOut,
   MIN_RETRY_DELAY_MS,
+  wasClockSetBack,
 } from './linkDeadlines';
 import { hasConnection, type LinkState } from './linkState';
 
@@ -131,7 +132,7 @@ function applyEvent(state: LinkState, event: LinkEvent, nowMs: number): LinkStat
 
 /** Moves start times out of the future, so that a clock set back does not postpone a deadline. */
 function clampStartTimes(state: LinkState, nowMs: number): LinkState {
-  if (state.silentSinceMs <= nowMs && state.phaseStartedAtMs <= nowMs) return state;
+  if (!wasClockSetBack(state, nowMs)) return state;
   return {
     ...state,
     silentSinceMs: Math.min(state.silentSinceMs, nowMs),

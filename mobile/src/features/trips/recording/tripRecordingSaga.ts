@@ -6,6 +6,7 @@ import { appBackgrounded } from '@/features/device/deviceSlice';
 import { phonePositionAccepted, truckPositionRestored } from '@/features/location/locationSlice';
 import { consumeActions } from '@/lib/consumeActions';
 import { logError } from '@/lib/logError';
+import { matchTypes } from '@/lib/matchTypes';
 
 import { extendRoute } from '../displayRoute';
 import { applyTripEvent } from '../rules/applyTripEvent';
@@ -93,7 +94,7 @@ function shouldStartWrite({ writer, writeTask, state }: Recording): boolean {
 
 /** Connects the trip rules to the store and to SQLite. */
 export function* recordTrips(context: TruckContext): SagaGenerator<void> {
-  yield* consumeActions(ACTION_TYPES, buffers.expanding(), function* (actions) {
+  yield* consumeActions(matchTypes(ACTION_TYPES), buffers.expanding(), function* (actions) {
     const initialTick: TripEvent = { type: 'tick', phoneTimeMs: Date.now() };
     const { state, activeTrip, route } = yield* loadRecording(context);
     const recording: Recording = {
