@@ -5,17 +5,58 @@ import type { Uploader } from './validateItems';
 
 /**
  * One statement, so a batch is one round trip and one transaction, and no lock waits on Node.
- * Every write depends on `counter`, whose row lock lasts until the commit. That orders a fleet's
+ * Every record depends on `counter`, whose row lock lasts until the commit. That orders a fleet's
  * feed positions by commit, and rules out deadlocks between uploads.
+ *
+ * The time under that lock limits a fleet's upload rate. `counter` reads `batch` and
+ * `synced_driver`, so the JSON is parsed and the driver updated before it is taken. The counter row
+ * always exists, but an UPDATE that has waited for a row initializes every CTE's plan again to
+ * recheck it, and an upsert does not.
  */
 const WRITE_RECORDS = `
-  WITH counter AS (
-    UPDATE feed_counters SET last_position = last_position + $3
-    WHERE fleet_id = $1
-    RETURNING last_position - $3 + 1 AS first_position
+  WITH reading_items AS (
+    SELECT * FROM json_to_recordset($3) AS item (
+      index integer, id uuid, "truckId" text, ts timestamptz, "speedKph" float8, rpm integer,
+      "fuelPct" float8, "defPct" float8, "engineLoadPct" float8, "coolantC" float8,
+      "oilTempC" float8, "intakeC" float8, "oilKpa" float8, "boostKpa" float8,
+      "airBrakeKpa" float8, "odometerKm" float8, "engineHours" float8, lat float8, lon float8
+    )
+  ),
+  trip_items AS (
+    SELECT * FROM json_to_recordset($4) AS item (
+      index integer, id uuid, "truckId" text, revision integer, state text,
+      "startedAt" timestamptz, "endedAt" timestamptz, "startOdometerKm" float8,
+      "endOdometerKm" float8, "distanceKm" float8, "distanceSource" text, "durationSec" integer,
+      "movingSec" integer, "idlingSec" integer, "topSpeedKph" float8
+    )
+  ),
+  point_items AS (
+    SELECT * FROM json_to_recordset($5) AS item (
+      index integer, "tripId" uuid, seq integer, ts timestamptz, lat float8, lon float8,
+      "speedKph" float8
+    )
+  ),
+  fault_items AS (
+    SELECT * FROM json_to_recordset($6) AS item (
+      index integer, id uuid, "truckId" text, revision integer, spn integer, fmi integer,
+      "sourceAddress" integer, state text, "firstSeen" timestamptz, "lastSeen" timestamptz,
+      "clearedAt" timestamptz, occurrences integer
+    )
+  ),
+  batch AS (
+    SELECT (SELECT count(*) FROM reading_items) + (SELECT count(*) FROM trip_items)
+      + (SELECT count(*) FROM point_items) + (SELECT count(*) FROM fault_items) AS item_count
   ),
   synced_driver AS (
-    UPDATE drivers SET last_sync_at = now() FROM counter WHERE fleet_id = $1 AND id = $2
+    UPDATE drivers SET last_sync_at = now() WHERE fleet_id = $1 AND id = $2
+    RETURNING 1
+  ),
+  counter AS (
+    INSERT INTO feed_counters (fleet_id, last_position)
+    SELECT $1, item_count FROM batch, synced_driver
+    ON CONFLICT (fleet_id) DO UPDATE
+    SET last_position = feed_counters.last_position + excluded.last_position
+    RETURNING last_position - (SELECT item_count FROM batch) + 1 AS first_position
   ),
   written_readings AS (
     INSERT INTO readings (
@@ -26,12 +67,7 @@ const WRITE_RECORDS = `
     SELECT $1, $2, (SELECT first_position FROM counter) + index, id, "truckId", ts, "speedKph",
       rpm, "fuelPct", "defPct", "engineLoadPct", "coolantC", "oilTempC", "intakeC", "oilKpa",
       "boostKpa", "airBrakeKpa", "odometerKm", "engineHours", lat, lon
-    FROM json_to_recordset($4) AS item (
-      index integer, id uuid, "truckId" text, ts timestamptz, "speedKph" float8, rpm integer,
-      "fuelPct" float8, "defPct" float8, "engineLoadPct" float8, "coolantC" float8,
-      "oilTempC" float8, "intakeC" float8, "oilKpa" float8, "boostKpa" float8,
-      "airBrakeKpa" float8, "odometerKm" float8, "engineHours" float8, lat float8, lon float8
-    )
+    FROM reading_items
     ON CONFLICT (fleet_id, id) DO NOTHING
     RETURNING 1
   ),
@@ -44,12 +80,7 @@ const WRITE_RECORDS = `
     SELECT $1, $2, (SELECT first_position FROM counter) + index, id, "truckId", revision, state,
       "startedAt", "endedAt", "startOdometerKm", "endOdometerKm", "distanceKm", "distanceSource",
       "durationSec", "movingSec", "idlingSec", "topSpeedKph"
-    FROM json_to_recordset($5) AS item (
-      index integer, id uuid, "truckId" text, revision integer, state text,
-      "startedAt" timestamptz, "endedAt" timestamptz, "startOdometerKm" float8,
-      "endOdometerKm" float8, "distanceKm" float8, "distanceSource" text, "durationSec" integer,
-      "movingSec" integer, "idlingSec" integer, "topSpeedKph" float8
-    )
+    FROM trip_items
     ON CONFLICT (fleet_id, id) DO UPDATE
     SET feed_position = excluded.feed_position, truck_id = excluded.truck_id,
       revision = excluded.revision, state = excluded.state, started_at = excluded.started_at,
@@ -64,12 +95,9 @@ const WRITE_RECORDS = `
   written_points AS (
     INSERT INTO trip_points (fleet_id, feed_position, trip_id, seq, ts, lat, lon, speed_kph)
     SELECT $1, (SELECT first_position FROM counter) + index, "tripId", seq, ts, lat, lon, "speedKph"
-    FROM json_to_recordset($6) AS item (
-      index integer, "tripId" uuid, seq integer, ts timestamptz, lat float8, lon float8,
-      "speedKph" float8
-    )
+    FROM point_items
     WHERE "tripId" IN (SELECT id FROM written_trips)
-      OR (SELECT driver_id FROM trips WHERE fleet_id = $1 AND id = item."tripId") = $2
+      OR (SELECT driver_id FROM trips WHERE fleet_id = $1 AND id = point_items."tripId") = $2
     ON CONFLICT (fleet_id, trip_id, seq) DO NOTHING
     RETURNING 1
   ),
@@ -80,11 +108,7 @@ const WRITE_RECORDS = `
     )
     SELECT $1, $2, (SELECT first_position FROM counter) + index, id, "truckId", revision, spn, fmi,
       "sourceAddress", state, "firstSeen", "lastSeen", "clearedAt", occurrences
-    FROM json_to_recordset($7) AS item (
-      index integer, id uuid, "truckId" text, revision integer, spn integer, fmi integer,
-      "sourceAddress" integer, state text, "firstSeen" timestamptz, "lastSeen" timestamptz,
-      "clearedAt" timestamptz, occurrences integer
-    )
+    FROM fault_items
     ON CONFLICT (fleet_id, id) DO UPDATE
     SET feed_position = excluded.feed_position, truck_id = excluded.truck_id,
       revision = excluded.revision, spn = excluded.spn, fmi = excluded.fmi,
@@ -116,7 +140,6 @@ export async function writeRecords(
     values: [
       fleetId,
       driverId,
-      items.length,
       JSON.stringify(rows.reading),
       JSON.stringify(rows.trip),
       JSON.stringify(rows.tripPoint),
