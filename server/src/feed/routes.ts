@@ -33,7 +33,9 @@ export function createFeedRoutes(database: Database): Router {
     const { entity } = context.req.valid('param');
     const query = context.req.valid('query');
     const json = await readFeedJson(database, context.get('fleetId'), entity, query);
-    const response = context.newResponse(json, 200, { 'Content-Type': 'application/json' });
+    const response = context.newResponse(Buffer.from(json), 200, {
+      'Content-Type': 'application/json',
+    });
     return response as Response & TypedResponse<FeedPage, 200, 'json'>;
   });
 
