@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { createSecureContext } from 'node:tls';
 
+import { Client } from 'pg';
 import type { LevelWithSilent } from 'pino';
 
 export interface ServerSettings {
@@ -70,13 +71,17 @@ function readTls(environment: Environment): ServerSettings['tls'] {
   }
 }
 
+/** Its errors leave the value out, since it may hold a password. */
 export function readDatabaseUrl(environment: Environment): string {
   const databaseUrl = readText(environment, 'DATABASE_URL') ?? '';
-  if (!/^postgres(ql)?:\/\//.test(databaseUrl) || !URL.canParse(databaseUrl)) {
-    // The value is left out, since it may hold a password.
-    throw new Error(
-      'DATABASE_URL must have the form postgres://user:password@host:5432/database, with special characters percent-encoded',
-    );
+  const message =
+    'DATABASE_URL must have the form postgres://user:password@host:5432/database, with special characters percent-encoded';
+  if (!/^postgres(ql)?:\/\//.test(databaseUrl)) throw new Error(message);
+  try {
+    // Parses without connecting. `URL` would refuse the empty host of a Unix socket's address.
+    new Client(databaseUrl);
+  } catch (error) {
+    throw new Error(`${message} (${error})`, { cause: error });
   }
   return databaseUrl;
 }

@@ -36,6 +36,14 @@ it('names an unreachable database in one line without its password', async () =>
   expect(stderr).not.toContain('hunter2');
 });
 
+it('names the directory of an unreachable Unix socket', async () => {
+  const databaseUrl = 'postgres://cabsight@/cabsight?host=/cabsight-absent&port=5432';
+
+  const { stderr } = await spawnServer({ DATABASE_URL: databaseUrl }).exit;
+
+  expect(stderr).toContain('PostgreSQL is unavailable at /cabsight-absent:5432/cabsight');
+});
+
 describe('on an empty database', () => {
   const environment = { DATABASE_URL: '' };
 

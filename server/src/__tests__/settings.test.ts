@@ -17,6 +17,22 @@ it('ignores letter case and surrounding spaces', () => {
 });
 
 it.each([
+  'postgres://cabsight@/cabsight?host=/var/run/postgresql',
+  'postgresql:///cabsight?user=cabsight&host=/var/run/postgresql',
+  'postgres://cabsight@%2Fvar%2Frun%2Fpostgresql/cabsight',
+])('accepts the Unix socket URL %s', (databaseUrl) => {
+  expect(readSettings({ ...ENVIRONMENT, DATABASE_URL: databaseUrl })).toMatchObject({
+    databaseUrl,
+  });
+});
+
+it('leaves the password out of the error for a malformed DATABASE_URL', () => {
+  const environment = { ...ENVIRONMENT, DATABASE_URL: 'postgres://a:hunter2#@localhost/cabsight' };
+
+  expect(() => readSettings(environment)).toThrow(/^DATABASE_URL must have the form (?!.*hunter2)/);
+});
+
+it.each([
   [{ DATABASE_URL: '' }, 'DATABASE_URL must have the form postgres://'],
   [{ DATABASE_URL: 'mysql://localhost/cabsight' }, 'DATABASE_URL must have the form postgres://'],
   [{ JWT_SECRET: '' }, 'JWT_SECRET must have 32 characters or more, got 0'],

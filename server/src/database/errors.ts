@@ -1,4 +1,4 @@
-import { DatabaseError } from 'pg';
+import { Client, DatabaseError } from 'pg';
 
 /**
  * SQLSTATE prefixes that a retry can cure: connection failure, a read-only standby,
@@ -8,9 +8,9 @@ const TRANSIENT_SQLSTATE = /^(08|25006|40|53|57)/;
 const UNIQUE_VIOLATION_SQLSTATE = '23505';
 
 /** Returns `host:port/database`, without the credentials. */
-export function formatDatabaseAddress(databaseUrl: string): string {
-  const { host, pathname } = new URL(databaseUrl);
-  return `${host}${pathname}`;
+function formatDatabaseAddress(databaseUrl: string): string {
+  const { host, port, database } = new Client(databaseUrl);
+  return `${host}:${port}/${database}`;
 }
 
 export class DatabaseUnavailableError extends Error {
