@@ -4,7 +4,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ContextType, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ContextType, type ReactElement, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
@@ -12,7 +12,7 @@ import { Provider } from 'react-redux';
 import { ErrorBoundary } from '@/components/ui';
 import { selectAuthStatus } from '@/features/auth/authSlice';
 import { RouteMapContext } from '@/features/trips/components/RouteMapContext';
-import { useAppSelector } from '@/hooks';
+import { RootSizeContext, useAppSelector, type Size } from '@/hooks';
 import { logError } from '@/lib/logError';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { FONT_FAMILIES } from '@/theme';
@@ -47,6 +47,16 @@ function SplashGate({ children }: { children: ReactNode }): ReactNode {
   return isReady ? children : null;
 }
 
+function RootView({ children }: { children: ReactNode }): ReactElement {
+  const [size, setSize] = useState<Size | null>(null);
+
+  return (
+    <GestureHandlerRootView onLayout={(event) => setSize(event.nativeEvent.layout)}>
+      <RootSizeContext value={size}>{children}</RootSizeContext>
+    </GestureHandlerRootView>
+  );
+}
+
 interface AppProps {
   store: AppStore;
   RouteMap: ContextType<typeof RouteMapContext>;
@@ -54,7 +64,7 @@ interface AppProps {
 
 export function App({ store, RouteMap }: AppProps): ReactElement {
   return (
-    <GestureHandlerRootView>
+    <RootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="auto" />
         <Provider store={store}>
@@ -67,6 +77,6 @@ export function App({ store, RouteMap }: AppProps): ReactElement {
           </RouteMapContext>
         </Provider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </RootView>
   );
 }

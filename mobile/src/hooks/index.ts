@@ -6,4 +6,5 @@ export { useFormatters } from './useFormatters';
 export { useIsKeyboardVisible } from './useIsKeyboardVisible';
 export { useIsLandscapePhone } from './useIsLandscapePhone';
 export { useIsMotionReduced } from './useIsMotionReduced';
+export { RootSizeContext, useRootSize, type Size } from './useRootSize';
 export { useVisibleSelector } from './useVisibleSelector';

@@ -1,9 +1,8 @@
-import { useWindowDimensions } from 'react-native';
-
 import { useIsLandscapePhone } from './useIsLandscapePhone';
+import { useRootSize } from './useRootSize';
 
-/** Returns the window's width, or half of it for the two columns of a phone in landscape. */
+/** Returns the app's width, or half of it for the two columns of a phone in landscape. */
 export function useColumnWidth(): number {
-  const { width } = useWindowDimensions();
+  const { width } = useRootSize();
   return useIsLandscapePhone() ? width / 2 : width;
 }

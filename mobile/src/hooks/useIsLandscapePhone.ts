@@ -1,8 +1,8 @@
-import { useWindowDimensions } from 'react-native';
+import { useRootSize } from './useRootSize';
 
 const MAX_LANDSCAPE_PHONE_HEIGHT = 500;
 
 export function useIsLandscapePhone(): boolean {
-  const { width, height } = useWindowDimensions();
+  const { width, height } = useRootSize();
   return width > height && height < MAX_LANDSCAPE_PHONE_HEIGHT;
 }

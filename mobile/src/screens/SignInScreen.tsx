@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { BrandMark, Button, Screen, Sheet, Text } from '@/components/ui';
 import { SessionEndBanner } from '@/features/auth/components/SessionEndBanner';
 import { SignInForm } from '@/features/auth/components/SignInForm';
-import { useIsKeyboardVisible } from '@/hooks';
+import { useIsKeyboardVisible, useRootSize } from '@/hooks';
 import { formatMessage } from '@/i18n';
 import { SPACING } from '@/theme';
 
@@ -13,7 +13,7 @@ const MIN_HEIGHT_FOR_LOGO = 700;
 
 export function SignInScreen(): ReactElement {
   const [isHelpVisible, setIsHelpVisible] = useState(false);
-  const hasLogo = useWindowDimensions().height >= MIN_HEIGHT_FOR_LOGO;
+  const hasLogo = useRootSize().height >= MIN_HEIGHT_FOR_LOGO;
   // Anything above the form would push Password and Sign in under the keyboard.
   const isKeyboardVisible = useIsKeyboardVisible();
 

@@ -1,7 +1,8 @@
 import type { TileSize } from '@/components/ui';
+import type { Size } from '@/hooks';
 
 const MIN_TABLET_SIZE = 640;
-/** Five rows of extra large tiles fit in this window height. */
+/** Five rows of extra large tiles fit in this height. */
 const MIN_EXTRA_LARGE_HEIGHT = 1_000;
 
 interface GaugeSizes {
@@ -9,8 +10,8 @@ interface GaugeSizes {
   gridSize: TileSize;
 }
 
-/** Returns the largest Dashboard tiles that suit a window. */
-export function getGaugeSizes({ width, height }: { width: number; height: number }): GaugeSizes {
+/** Returns the largest Dashboard tiles that suit the app's size. */
+export function getGaugeSizes({ width, height }: Size): GaugeSizes {
   if (Math.min(width, height) < MIN_TABLET_SIZE)
     return { headerSize: 'large', gridSize: 'regular' };
   const size = height >= MIN_EXTRA_LARGE_HEIGHT ? 'extraLarge' : 'large';

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '@/components/ui';
 import { selectAssignedTruck } from '@/features/assignment/assignmentSlice';
 import { ConnectionBadge } from '@/features/link/components/ConnectionBadge';
-import { useIsLandscapePhone, useVisibleSelector } from '@/hooks';
+import { useIsLandscapePhone, useRootSize, useVisibleSelector } from '@/hooks';
 import { formatMessage } from '@/i18n';
 import { SPACING } from '@/theme';
 
@@ -40,7 +40,7 @@ function TruckHeading(): ReactElement | null {
 
 /** The truck, its connection, speed and RPM. A phone in landscape shows them in one row. */
 export function DashboardHeader(): ReactElement {
-  const { headerSize } = getGaugeSizes(useWindowDimensions());
+  const { headerSize } = getGaugeSizes(useRootSize());
   const isLandscapePhone = useIsLandscapePhone();
 
   return (

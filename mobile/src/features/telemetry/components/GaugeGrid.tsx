@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { TileRow } from '@/components/ui';
-import { useIsLandscapePhone } from '@/hooks';
+import { useIsLandscapePhone, useRootSize } from '@/hooks';
 import { formatMessage } from '@/i18n';
 import { SPACING } from '@/theme';
 
@@ -15,7 +15,7 @@ const MIN_ODOMETER_WIDTH = 150;
 
 /** Every tile but speed and RPM. A phone in landscape gets two columns. */
 export function GaugeGrid(): ReactElement {
-  const { gridSize } = getGaugeSizes(useWindowDimensions());
+  const { gridSize } = getGaugeSizes(useRootSize());
   const isLandscapePhone = useIsLandscapePhone();
 
   const levels = <GaugeSection metrics={['fuelPct', 'defPct', 'engineLoadPct']} size={gridSize} />;
