@@ -16,9 +16,16 @@ export function createPreviewServices({ gateway, push }: Simulator, phone: FakeP
   if (!baseURL)
     throw new Error('EXPO_PUBLIC_API_URL is not set; start the preview with npm run dev');
 
-  // In a browser, expo-localization does not report the clock format.
-  const { hour12 } = new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions();
-  device.locale = { ...nativeDeviceService.getLocaleSettings(), uses24HourClock: !hour12 };
+  // In a browser, expo-localization reports no clock format, and may report an invalid language
+  // tag such as "en-US@posix".
+  const { hour12, locale } = new Intl.DateTimeFormat(undefined, {
+    hour: 'numeric',
+  }).resolvedOptions();
+  device.locale = {
+    ...nativeDeviceService.getLocaleSettings(),
+    languageTag: locale,
+    uses24HourClock: !hour12,
+  };
 
   // Reported as URLs, so that the simulator shows which Settings page a button opens.
   device.openAppSettings = () => device.openUrl('settings:cabsight');
