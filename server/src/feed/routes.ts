@@ -33,6 +33,7 @@ export function createFeedRoutes(database: Database): Router {
     const { entity } = context.req.valid('param');
     const query = context.req.valid('query');
     const json = await readFeedJson(database, context.get('fleetId'), entity, query);
+    // A page is megabytes long, and is sent faster as a Buffer than as a string.
     const response = context.newResponse(Buffer.from(json), 200, {
       'Content-Type': 'application/json',
     });

@@ -46,10 +46,13 @@ function removeAlerts(state: FaultsState, clearedFaults: FaultEvent[]): FaultsSt
 
 /** Also dismisses every non-critical alert. Each other critical fault keeps its own. */
 function dismissAlert(state: FaultsState, faultId: string): FaultsState {
-  const keptIds = state.activeFaults
+  const otherCriticalIds = state.activeFaults
     .filter((fault) => fault.severity === 'critical' && fault.id !== faultId)
     .map((fault) => fault.id);
-  return { ...state, alertFaultIds: state.alertFaultIds.filter((id) => keptIds.includes(id)) };
+  return {
+    ...state,
+    alertFaultIds: state.alertFaultIds.filter((id) => otherCriticalIds.includes(id)),
+  };
 }
 
 function reducer(state: FaultsState = initialState, action: Action): FaultsState {
